@@ -1,0 +1,1 @@
+"""Agency clients and import file readers. They return records and store nothing."""

@@ -1,0 +1,1 @@
+"""SafetyKorea: the KC certification and recall API."""

@@ -1,0 +1,1 @@
+"""RRA: the conformity record pages of the agency's website."""
