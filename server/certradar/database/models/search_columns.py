@@ -1,0 +1,19 @@
+"""Columns that exist for search. `domain.search.columns` computes their values."""
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+
+class CompanySearchColumns:
+    search_text: Mapped[str] = mapped_column(deferred=True, sort_order=1)
+    search_tokens: Mapped[str] = mapped_column(TSVECTOR, deferred=True, sort_order=1)
+
+
+class CertificationSearchColumns(CompanySearchColumns):
+    number_key: Mapped[str] = mapped_column(index=True, deferred=True)
+
+
+def build_token_index(table_name: str) -> Index:
+    """Return the GIN index of `search_tokens`, for the `__table_args__` of `table_name`."""
+    return Index(f"ix_{table_name}_search_tokens", "search_tokens", postgresql_using="gin")
