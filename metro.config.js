@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
+
+const config = getDefaultConfig(__dirname);
+
+// The server's virtual environment holds thousands of files that Metro would otherwise watch.
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+config.resolver.blockList.push(new RegExp(`^${escapeRegExp(serverDirectory)}`));
+
+module.exports = config;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { type Language, LANGUAGES } from '@/domain/language';
+
+import { createPersistedStore } from './persistence/createPersistedStore';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+type Appearance = (typeof APPEARANCES)[number];
+
+export const usePreferencesStore = createPersistedStore('preferences', {
+  /** `null` follows the device's language. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
+  appearance: z.enum(APPEARANCES).catch('system'),
+});
+
+export function setLanguage(language: Language): void {
+  usePreferencesStore.setState({ language });
+}
+
+export function setAppearance(appearance: Appearance): void {
+  usePreferencesStore.setState({ appearance });
+}
