@@ -14,6 +14,10 @@ class CertificationSearchColumns(CompanySearchColumns):
     number_key: Mapped[str] = mapped_column(index=True, deferred=True)
 
 
+def get_token_index_name(table_name: str) -> str:
+    return f"ix_{table_name}_search_tokens"
+
+
 def build_token_index(table_name: str) -> Index:
     """Return the GIN index of `search_tokens`, for the `__table_args__` of `table_name`."""
-    return Index(f"ix_{table_name}_search_tokens", "search_tokens", postgresql_using="gin")
+    return Index(get_token_index_name(table_name), "search_tokens", postgresql_using="gin")

@@ -3,12 +3,16 @@
 from certradar.domain.enums import Category, Status
 from certradar.domain.records import SourceRecord
 from certradar.domain.search.hangul import get_initials
+from certradar.domain.search.numbers import get_number_key
 from certradar.domain.search.tokens import (
-    PRODUCT_TOKEN_PREFIX,
+    FIELD_SEPARATOR,
+    MODEL_SEPARATOR,
+    PRODUCT_PREFIX,
     build_month_tag,
     build_tag,
-    format_tsvector,
     list_ngrams,
+    list_unigrams,
+    quote_tokens,
 )
 from certradar.domain.text import normalize_text
 
@@ -21,25 +25,42 @@ def build_search_columns(
     status: Status,
     company_id: str | None,
 ) -> dict[str, object]:
-    product = normalize_text(record.product_name or "")
-    models = "\t".join(map(normalize_text, [*record.derived_models, record.model_name or ""]))
-    names = "\n".join(normalize_text(n or "") for n in (record.company_name, record.manufacturer))
-    number = normalize_text(record.cert_number)
-    text = f"{product}\t{models}\n{names}\n {number}"
+    text = build_search_text(record)
+    product_name = text.partition(MODEL_SEPARATOR)[0]
     values = [record.source, category, country_code, status, company_id, record.cert_date.year]
     tokens = [
         *list_ngrams(text),
-        *(PRODUCT_TOKEN_PREFIX + ngram for ngram in list_ngrams(product)),
+        *list_unigrams(text),
+        *(PRODUCT_PREFIX + ngram for ngram in list_ngrams(product_name)),
         *map(build_tag, values),
         build_month_tag(record.cert_date),
     ]
     return {
         "search_text": text,
-        "search_tokens": format_tsvector(tokens),
-        "number_key": number.translate(str.maketrans("oil", "011")),
+        "search_tokens": quote_tokens(tokens, " "),
+        "number_key": get_number_key(record.cert_number),
     }
 
 
+def build_search_text(record: SourceRecord) -> str:
+    r"""Return `product \t derived model \t … \t model \n company \n manufacturer \n number`.
+
+    No query holds a separator, so no match spans two fields, and a pattern that includes one is
+    anchored: `\tsm` is a model that starts with SM, `\nlg` a name that starts with LG.
+    """
+    models = [record.product_name, *record.derived_models, record.model_name]
+    fields = [
+        MODEL_SEPARATOR.join(normalize_text(value or "") for value in models),
+        normalize_text(record.company_name or ""),
+        normalize_text(record.manufacturer or ""),
+        # The space keeps the start of a number from matching as the start of a name.
+        " " + normalize_text(record.cert_number),
+    ]
+    return FIELD_SEPARATOR.join(fields)
+
+
 def build_company_search_columns(name: str, normalized_name: str) -> dict[str, object]:
-    text = f"\n{normalized_name}\n{normalize_text(name)}\n{get_initials(normalized_name)}\n"
-    return {"search_text": text, "search_tokens": format_tsvector(list_ngrams(text))}
+    names = [normalized_name, normalize_text(name), get_initials(normalized_name)]
+    text = FIELD_SEPARATOR.join(["", *names, ""])
+    tokens = [*list_ngrams(text), *list_unigrams(text)]
+    return {"search_text": text, "search_tokens": quote_tokens(tokens, " ")}

@@ -1,0 +1,55 @@
+"""What a record must contain: the tree that typed text is turned into."""
+
+from dataclasses import dataclass
+
+from certradar.domain.enums import Category
+
+
+@dataclass(frozen=True, slots=True)
+class Substring:
+    """`text` occurs in the search text."""
+
+    text: str
+
+
+@dataclass(frozen=True, slots=True)
+class ProductSubstring:
+    """`text` occurs in the product name."""
+
+    text: str
+
+
+@dataclass(frozen=True, slots=True)
+class Completion:
+    """`text` occurs in the search text, followed by one of `next_characters`."""
+
+    text: str
+    next_characters: str
+
+
+@dataclass(frozen=True, slots=True)
+class InCategory:
+    category: Category
+
+
+@dataclass(frozen=True, slots=True)
+class AllOf:
+    conditions: tuple["Condition", ...]
+
+
+@dataclass(frozen=True, slots=True)
+class AnyOf:
+    conditions: tuple["Condition", ...]
+
+
+Condition = Substring | ProductSubstring | Completion | InCategory | AllOf | AnyOf
+
+
+def match_all(*conditions: Condition) -> Condition:
+    distinct_conditions = tuple(dict.fromkeys(conditions))
+    return conditions[0] if len(distinct_conditions) == 1 else AllOf(distinct_conditions)
+
+
+def match_any(*conditions: Condition) -> Condition:
+    distinct_conditions = tuple(dict.fromkeys(conditions))
+    return conditions[0] if len(distinct_conditions) == 1 else AnyOf(distinct_conditions)
