@@ -23,3 +23,7 @@ class RejectedRow:
 class FetchResult(Generic[RecordT]):
     records: list[RecordT]
     rejected_rows: list[RejectedRow]
+
+    @property
+    def row_count(self) -> int:
+        return len(self.records) + len(self.rejected_rows)

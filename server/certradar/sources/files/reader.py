@@ -1,0 +1,77 @@
+"""A validated bulk file as a stream of records that can be iterated more than once."""
+
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass
+from datetime import date
+from pathlib import Path
+
+from certradar.domain.enums import RecordOrigin, Source
+from certradar.domain.records import SourceRecall, SourceRecord
+from certradar.sources.files.dates import resolve_dates
+from certradar.sources.files.formats import KC_RECALLS
+from certradar.sources.files.table import open_table
+from certradar.sources.kc.recalls import build_recall
+from certradar.sources.results import RejectedRow
+from certradar.sources.rows import RawRow, build_record
+
+
+@dataclass(frozen=True, kw_only=True)
+class _ImportFile:
+    path: Path
+    source: Source
+    format_name: str
+    row_count: int
+    dates_by_text: Mapping[str, date]
+    today: date
+
+    def _read_rows(self) -> Iterator[RawRow | RejectedRow]:
+        """Yield the file's rows with their dates respelled in ISO 8601."""
+        with open_table(self.path) as table:
+            field_name = table.file_format.date_field_name
+            for row in table.rows:
+                if isinstance(row, RawRow) and row.values[field_name] in self.dates_by_text:
+                    day = self.dates_by_text[row.values[field_name]]
+                    yield RawRow(row.location, {**row.values, field_name: day.isoformat()})
+                else:
+                    yield row
+
+
+class RecordFile(_ImportFile):
+    def __iter__(self) -> Iterator[SourceRecord | RejectedRow]:
+        for row in self._read_rows():
+            if isinstance(row, RejectedRow):
+                yield row
+            else:
+                yield build_record(row, self.source, RecordOrigin.FILE, self.today)
+
+
+class RecallFile(_ImportFile):
+    def __iter__(self) -> Iterator[SourceRecall | RejectedRow]:
+        for row in self._read_rows():
+            yield row if isinstance(row, RejectedRow) else build_recall(row, self.today)
+
+
+def open_import_file(path: Path, today: date) -> RecordFile | RecallFile:
+    """Recognize `path` by its header and scan it to the end.
+
+    Raises `ImportFileError` for every fault of the file as a whole, so iterating the result only
+    rejects single rows.
+    """
+    row_count = 0
+    locations_by_date_text: dict[str, str] = {}
+    with open_table(path) as table:
+        file_format = table.file_format
+        for row in table.rows:
+            row_count += 1
+            if isinstance(row, RawRow):
+                date_text = row.values[file_format.date_field_name]
+                locations_by_date_text.setdefault(date_text, row.location)
+    file_type = RecallFile if file_format is KC_RECALLS else RecordFile
+    return file_type(
+        path=path,
+        source=file_format.source,
+        format_name=file_format.name,
+        row_count=row_count,
+        dates_by_text=resolve_dates(locations_by_date_text, today),
+        today=today,
+    )

@@ -1,0 +1,97 @@
+"""A bulk file as a header followed by data rows."""
+
+import re
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from itertools import islice
+from pathlib import Path
+from typing import TextIO
+
+from certradar.sources.errors import ImportFileError
+from certradar.sources.files.delimited import read_delimited_rows
+from certradar.sources.files.encoding import detect_encoding
+from certradar.sources.files.formats import (
+    MAX_HEADER_ROW_NUMBER,
+    FileFormat,
+    Header,
+    build_unknown_header_error,
+    match_header,
+)
+from certradar.sources.files.html_table import read_html_rows
+from certradar.sources.results import RejectedRow
+from certradar.sources.rows import RawRow
+
+_CellRows = Iterator[tuple[str, list[str]]]
+
+_MARKUP_SAMPLE_LENGTH = 4096
+_MARKUP_START = re.compile(r"\s*<(?:[!?]|html|head|meta|body|style|div|table)", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class Table:
+    file_format: FileFormat
+    rows: Iterator[RawRow | RejectedRow]
+
+
+@contextmanager
+def open_table(path: Path) -> Iterator[Table]:
+    """Open `path` for one pass over its rows."""
+    try:
+        with path.open(encoding=detect_encoding(path)) as file:
+            cell_rows = _read_cell_rows(file)
+            header = _read_header(cell_rows)
+            yield Table(header.file_format, _read_data_rows(cell_rows, header))
+    except OSError as error:
+        raise ImportFileError(f"the file cannot be read: {error.strerror}") from error
+    except UnicodeDecodeError as error:
+        raise ImportFileError(
+            f"the file is cut off or mixes encodings: {error.reason} in {error.encoding} text"
+        ) from error
+
+
+def _read_cell_rows(file: TextIO) -> _CellRows:
+    is_markup = _MARKUP_START.match(file.read(_MARKUP_SAMPLE_LENGTH))
+    file.seek(0)
+    cell_rows = read_html_rows(file) if is_markup else read_delimited_rows(file)
+    return ((location, cells) for location, cells in cell_rows if any(map(str.strip, cells)))
+
+
+def _read_header(cell_rows: _CellRows) -> Header:
+    title_rows = []
+    for _location, cells in islice(cell_rows, MAX_HEADER_ROW_NUMBER):
+        if header := match_header(cells):
+            return header
+        title_rows.append(",".join(map(str.strip, cells)))
+    raise build_unknown_header_error(title_rows)
+
+
+def _read_data_rows(cell_rows: _CellRows, header: Header) -> Iterator[RawRow | RejectedRow]:
+    column_indexes = header.get_column_indexes()
+    column_count = len(header.column_names)
+    if "derived_models" in column_indexes:
+        cell_rows = _join_continuation_rows(cell_rows, column_indexes["derived_models"])
+    for location, cells in cell_rows:
+        # Some programs write no separator before an empty last cell.
+        if len(cells) == column_count - 1 and cells[-1].strip():
+            cells.append("")
+        if len(cells) < column_count or any(map(str.strip, cells[column_count:])):
+            yield RejectedRow(location, f"the row has {len(cells)} cells, expected {column_count}")
+        else:
+            yield RawRow(location, {name: cells[index] for name, index in column_indexes.items()})
+
+
+def _join_continuation_rows(cell_rows: _CellRows, column_index: int) -> _CellRows:
+    """Undo Excel's splitting of a cell with <br> into one row for each of its lines."""
+    current_row = next(cell_rows, None)
+    if current_row is None:
+        return
+    for location, cells in cell_rows:
+        filled_indexes = [index for index, cell in enumerate(cells) if cell.strip()]
+        _, current_cells = current_row
+        if filled_indexes == [column_index] and column_index < len(current_cells):
+            current_cells[column_index] += f"\n{cells[column_index]}"
+        else:
+            yield current_row
+            current_row = location, cells
+    yield current_row
