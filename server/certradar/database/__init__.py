@@ -1,0 +1,1 @@
+"""Models and all SQL. The caller owns the transaction."""

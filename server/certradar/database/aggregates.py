@@ -1,0 +1,112 @@
+"""Maintains the aggregate tables by deltas, so that the cost follows the size of a change."""
+
+from collections.abc import Sequence
+from datetime import date, datetime
+
+from sqlalchemy import delete, func, select, tuple_, update
+from sqlalchemy.orm import Session
+
+from certradar.database.bulk import list_key_names, select_rows, upsert_rows
+from certradar.database.company_totals import refresh_companies
+from certradar.database.models import (
+    Base,
+    Certification,
+    CompanyMonthly,
+    CompanyShare,
+    DailyStats,
+    RegisterSummary,
+    StatShare,
+)
+from certradar.database.write_lock import acquire_write_lock
+from certradar.domain.count_deltas import CountDeltas, CountedRecord, DeltaCounter
+from certradar.domain.periods import get_kst_date
+from certradar.domain.stat_periods import list_reassigned_dates
+
+
+def apply_record_changes(
+    session: Session,
+    *,
+    removed: Sequence[CountedRecord],
+    added: Sequence[CountedRecord],
+    now: datetime,
+) -> None:
+    """Update every aggregate after the certifications table has changed.
+
+    The caller holds the write lock, and called `refresh_stale_statistics` before the change.
+    """
+    today = get_kst_date(now)
+    deltas = CountDeltas()
+    deltas.remove_records(removed, today)
+    deltas.add_records(added, today)
+    _add_counts(session, DailyStats, deltas.daily_stats, count_column="new_count")
+    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
+    _add_counts(session, CompanyMonthly, deltas.company_monthly)
+    _add_counts(session, CompanyShare, deltas.company_shares)
+    _update_running_totals(session)
+    refresh_companies(session, deltas.company_ids)
+
+
+def refresh_stale_statistics(session: Session, now: datetime) -> None:
+    """Move the periods of `StatShare` to the KST date of `now`, which changes with no write."""
+    today = get_kst_date(now)
+    if session.scalar(select(RegisterSummary.period_end_date)) == today:
+        return
+    acquire_write_lock(session)
+    # Read again: another transaction may have moved the periods while this one waited.
+    period_end_date = session.scalar(select(RegisterSummary.period_end_date)) or today
+    records = _list_counted_records(session, list_reassigned_dates(period_end_date, today))
+    deltas = CountDeltas()
+    deltas.remove_records(records, period_end_date)
+    deltas.add_records(records, today)
+    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
+    upsert_rows(session, RegisterSummary, [{"id": 1, "period_end_date": today}])
+
+
+def _list_counted_records(session: Session, dates: Sequence[date]) -> list[CountedRecord]:
+    columns = [getattr(Certification, name) for name in CountedRecord._fields]
+    rows = session.execute(select(*columns).where(Certification.cert_date.in_(dates)))
+    return [CountedRecord._make(row) for row in rows]
+
+
+def _add_counts(
+    session: Session,
+    model: type[Base],
+    deltas: DeltaCounter,
+    count_column: str = "count",
+    **other_values: object,
+) -> None:
+    """Add each delta to the row with its primary key, and delete the rows that reach zero."""
+    key_names = list_key_names(model)
+    rows = [
+        {**dict(zip(key_names, key, strict=True)), count_column: delta, **other_values}
+        for key, delta in deltas.items()
+        if delta != 0
+    ]
+    upsert_rows(session, model, rows, summed_column=count_column)
+    decreased_keys = [dict(zip(key_names, key, strict=True)) for key in -deltas]
+    if decreased_keys:
+        columns = model.__table__.columns
+        session.execute(
+            delete(model).where(
+                tuple_(*model.__table__.primary_key).in_(select_rows(model, decreased_keys)),
+                columns[count_column] == 0,
+            ),
+            execution_options={"synchronize_session": False},
+        )
+
+
+def _update_running_totals(session: Session) -> None:
+    total_count = func.sum(DailyStats.new_count).over(
+        partition_by=DailyStats.source, order_by=DailyStats.date
+    )
+    totals = select(DailyStats.source, DailyStats.date, total_count.label("total_count")).subquery()
+    session.execute(
+        update(DailyStats)
+        .where(
+            DailyStats.source == totals.c.source,
+            DailyStats.date == totals.c.date,
+            DailyStats.total_count != totals.c.total_count,
+        )
+        .values(total_count=totals.c.total_count),
+        execution_options={"synchronize_session": False},
+    )

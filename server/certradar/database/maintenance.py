@@ -1,0 +1,49 @@
+"""Upkeep that follows a bulk load or a change of the rule data."""
+
+from collections.abc import Iterator
+from datetime import datetime
+
+from sqlalchemy import delete, select, text
+from sqlalchemy.orm import Session
+
+from certradar.database.aggregates import refresh_stale_statistics
+from certradar.database.certification_rows import build_stored_record
+from certradar.database.models import (
+    Base,
+    Certification,
+    Company,
+    CompanyMonthly,
+    CompanyShare,
+    DailyStats,
+    RegisterSummary,
+    StatShare,
+)
+from certradar.database.storage import write_records
+from certradar.database.write_lock import acquire_write_lock
+
+REBUILD_BATCH_SIZE = 10_000
+AGGREGATE_MODELS = (Company, CompanyMonthly, CompanyShare, DailyStats, RegisterSummary, StatShare)
+
+
+def analyze_tables(session: Session) -> None:
+    """Refresh the planner's statistics after a bulk load, without waiting for autovacuum."""
+    session.execute(text(f"ANALYZE {', '.join(Base.metadata.tables)}"))
+
+
+def rebuild_records(session: Session, now: datetime) -> Iterator[int]:
+    """Apply the current rules to every record and recount. Yields the size of each batch.
+
+    Readers see the old values until the caller commits.
+    """
+    acquire_write_lock(session)
+    for model in AGGREGATE_MODELS:
+        session.execute(delete(model))
+    refresh_stale_statistics(session, now)
+    certifications = session.scalars(
+        select(Certification)
+        .order_by(Certification.cert_date, Certification.id)
+        .execution_options(yield_per=REBUILD_BATCH_SIZE)
+    )
+    for batch in certifications.partitions():
+        write_records(session, [build_stored_record(row) for row in batch], {}, now)
+        yield len(batch)

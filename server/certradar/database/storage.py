@@ -1,0 +1,122 @@
+"""Stores certifications and keeps the aggregates equal to them in the same transaction."""
+
+from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
+from certradar.database.bulk import match_any, upsert_rows
+from certradar.database.certification_rows import (
+    build_counted_record,
+    build_row,
+    build_stored_record,
+)
+from certradar.database.models import Certification
+from certradar.database.notifications import notify_new_records
+from certradar.database.write_lock import acquire_write_lock
+from certradar.domain.count_deltas import CountedRecord
+from certradar.domain.enums import RecordOrigin, RunKind, Source
+from certradar.domain.ids import build_certification_id
+from certradar.domain.merge import merge_record
+from certradar.domain.periods import DateRange
+from certradar.domain.records import SourceRecord, StoreCounts, StoredRecord
+
+
+def store_records(
+    session: Session, records: Sequence[SourceRecord], *, kind: RunKind, now: datetime
+) -> StoreCounts:
+    """Upsert `records` on (source, cert_number). A number that repeats is counted once."""
+    acquire_write_lock(session)
+    refresh_stale_statistics(session, now)
+    # The sort is stable, so the last record with the latest date remains for each number.
+    incoming_records = {
+        build_certification_id(record.source, record.cert_number): record
+        for record in sorted(records, key=lambda record: record.cert_date)
+    }
+    certifications = _load_certifications(session, incoming_records.keys())
+    new_records: list[StoredRecord] = []
+    changed_records: dict[Certification, StoredRecord] = {}
+    unchanged_ids: list[str] = []
+    for record_id, incoming in incoming_records.items():
+        certification = certifications.get(record_id)
+        stored = build_stored_record(certification) if certification else None
+        merged = merge_record(stored, incoming, kind=kind, now=now)
+        if merged is None:
+            continue
+        if stored is None:
+            new_records.append(merged)
+        elif merged.record == stored.record:
+            unchanged_ids.append(record_id)
+        else:
+            changed_records[certifications[record_id]] = merged
+
+    write_records(session, new_records, changed_records, now)
+    _set_updated_at(session, unchanged_ids, now)
+    notify_new_records(session, [stored.record for stored in new_records if stored.discovered_at])
+    updated_count = len(changed_records) + len(unchanged_ids)
+    return StoreCounts(len(new_records), updated_count, len(certifications) - updated_count)
+
+
+def write_records(
+    session: Session,
+    new_records: Sequence[StoredRecord],
+    changed_records: Mapping[Certification, StoredRecord],
+    now: datetime,
+) -> None:
+    """Write whole rows and their aggregates. `changed_records` is keyed by the replaced row."""
+    rows = [build_row(stored) for stored in [*new_records, *changed_records.values()]]
+    if not rows:
+        return
+    upsert_rows(session, Certification, rows)
+    apply_record_changes(
+        session,
+        removed=[build_counted_record(certification) for certification in changed_records],
+        added=[CountedRecord._make(row[name] for name in CountedRecord._fields) for row in rows],
+        now=now,
+    )
+
+
+def load_stored_records(
+    session: Session, source: Source, cert_numbers: Collection[str]
+) -> dict[str, SourceRecord]:
+    """Return the stored records among `cert_numbers`, by number."""
+    ids = [build_certification_id(source, cert_number) for cert_number in cert_numbers]
+    return {
+        certification.cert_number: build_stored_record(certification).record
+        for certification in _load_certifications(session, ids).values()
+    }
+
+
+def list_records_without_detail(
+    session: Session, source: Source, date_range: DateRange
+) -> list[SourceRecord]:
+    """Return the listed records whose detail page was never read, newest first."""
+    certifications = session.scalars(
+        select(Certification)
+        .where(
+            Certification.source == source,
+            Certification.origin == RecordOrigin.LIST,
+            Certification.cert_date.between(date_range.start, date_range.end),
+        )
+        .order_by(Certification.cert_date.desc(), Certification.id.desc())
+    )
+    return [build_stored_record(certification).record for certification in certifications]
+
+
+def _load_certifications(session: Session, ids: Collection[str]) -> dict[str, Certification]:
+    certifications = session.scalars(
+        select(Certification)
+        .where(match_any(Certification.id, ids))
+        .execution_options(populate_existing=True)
+    )
+    return {certification.id: certification for certification in certifications}
+
+
+def _set_updated_at(session: Session, ids: Collection[str], now: datetime) -> None:
+    # Most records are unchanged when seen again. Writing one unindexed column spares the indexes.
+    session.execute(
+        update(Certification).where(match_any(Certification.id, ids)).values(updated_at=now),
+        execution_options={"synchronize_session": False},
+    )

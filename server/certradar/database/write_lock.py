@@ -1,0 +1,14 @@
+"""The lock that serializes writes to records, recalls and aggregates."""
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+WRITE_LOCK_KEY = 1
+
+
+def acquire_write_lock(session: Session) -> None:
+    """Wait for the lock and hold it until the transaction ends. Readers never take it.
+
+    Both sources update the same company rows, and every writer reads before it writes.
+    """
+    session.execute(select(func.pg_advisory_xact_lock(WRITE_LOCK_KEY)))

@@ -1,0 +1,12 @@
+"""The one normalization that stored text and queries share."""
+
+import unicodedata
+
+import regex
+
+_IGNORED_CHARACTERS = regex.compile(r"[\p{White_Space}\p{Dash}\p{Default_Ignorable_Code_Point}]+")
+
+
+def normalize_text(text: str) -> str:
+    """Apply NFKC and case folding, then remove white space, dashes and zero-width characters."""
+    return _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).casefold())
