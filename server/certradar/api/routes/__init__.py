@@ -1,0 +1,1 @@
+"""One route file per resource."""

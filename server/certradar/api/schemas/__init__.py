@@ -1,0 +1,1 @@
+"""Request and reply bodies. `openapi.json` and the app's types are generated from them."""
