@@ -1,0 +1,22 @@
+export const companyMessages = {
+  title: '업체 분석',
+  firstRecord: (date: string) => `첫 기록 ${date}`,
+  latestRecord: (date: string) => `최근 등록 ${date}`,
+  cumulative: '누적 등록',
+  through: (month: string) => `${month}까지`,
+  monthly: '월별 등록',
+  last12Months: '최근 12개월',
+  topManufacturers: '주요 제조사',
+  records: '등록 기록',
+  searchInCompany: '이 업체에서 검색',
+  list: {
+    title: '업체',
+    placeholder: '업체명으로 찾기',
+    largestFirst: '등록 많은 순',
+    noMatchTitle: '일치하는 업체가 없어요',
+    noMatchMessage: '업체명의 일부나 초성으로 검색해 보세요.',
+    clearSearch: '검색어 지우기',
+    emptyTitle: '아직 업체가 없어요',
+    emptyMessage: '기록이 수집되면 여기에 보여 드릴게요.',
+  },
+};
