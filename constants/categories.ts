@@ -1,0 +1,25 @@
+import type { Category } from '@/integrations/api/generated';
+
+export const CATEGORY_ICONS = {
+  phone: 'phone-portrait-outline',
+  tablet: 'tablet-portrait-outline',
+  laptop: 'laptop-outline',
+  computer: 'desktop-outline',
+  wearable: 'watch-outline',
+  audio: 'headset-outline',
+  display: 'tv-outline',
+  camera: 'camera-outline',
+  network: 'wifi-outline',
+  wireless: 'radio-outline',
+  power: 'flash-outline',
+  battery: 'battery-charging-outline',
+  appliance: 'snow-outline',
+  lighting: 'bulb-outline',
+  electrical_part: 'hardware-chip-outline',
+  industrial: 'construct-outline',
+  vehicle: 'car-outline',
+  toy: 'extension-puzzle-outline',
+  children: 'happy-outline',
+  household: 'basket-outline',
+  other: 'cube-outline',
+} as const satisfies Record<Category, string>;
