@@ -1,0 +1,68 @@
+export const detailMessages = {
+  title: '인증 상세',
+  share: '공유',
+  shareFailed: '공유하지 못했어요',
+  copyNumber: '인증번호 복사',
+  copyModel: (model: string) => `${model} 복사`,
+  copied: (text: string) => `복사했어요: ${text}`,
+  copyFailed: '복사하지 못했어요',
+  openOfficialRecord: '공식 기록 보기',
+
+  facts: '등록 정보',
+  missingValue: '정보 없음',
+  fields: {
+    certNumber: '인증번호',
+    company: '업체',
+    manufacturer: '제조사',
+    country: '제조국',
+    category: '분야',
+    agencyCategory: '기관 분류',
+    certDate: '인증일',
+    status: '상태',
+    collectedAt: '수집 시각',
+  },
+
+  derivedModels: (count: number) => `파생 모델 ${count}`,
+  showFewer: '접기',
+  revisions: '이 인증의 이력',
+  currentRevision: '지금 보는 기록',
+  activeRevision: '적합',
+  related: '관련 있을 수 있는 기록',
+  relatedExplanation: '다른 기관에 같은 업체, 같은 모델명으로 등록된 기록이에요.',
+
+  staleCopy: {
+    offline: '오프라인 · 마지막으로 불러온 내용이에요',
+    failed: '새로 불러오지 못해 이전 내용을 보여드려요',
+    unlisted: '더 이상 조회되지 않아 저장해 둔 내용을 보여드려요.',
+  },
+
+  agencyStatus: (text: string) => `기관 표기 ‘${text}’`,
+  lastChecked: (time: string) => `${time} 확인`,
+  fromFile: '기관이 공개한 파일 기준이라 지금과 다를 수 있어요',
+  activeStatuses: { RRA: '국립전파연구원에 등록되어 있어요', KC: '적합 상태로 등록되어 있어요' },
+  statuses: {
+    amended: '등록 내용이 바뀌었어요',
+    expired: '인증 기간이 만료됐어요',
+    sanctioned: '기관의 조치가 진행 중이에요',
+    unknown: '상태를 확인할 수 없어요',
+    revoked: '인증이 취소됐어요',
+    surrendered: '인증이 취소됐어요',
+  },
+  statusExplanations: {
+    amended: '처음 수집한 뒤 모델, 제조사, 제조국 중 일부가 달라졌어요.',
+    expired: '만료 전에 만든 제품에는 이 번호가 적혀 있을 수 있어요.',
+    sanctioned: '개선명령, 청문, 표시 사용금지 같은 조치예요.',
+    unknown: '공식 기록에서 직접 확인해 주세요.',
+    revoked: '기관이 인증을 취소했거나 인증의 효력이 없어졌어요.',
+    surrendered: '업체가 인증을 반납하거나 해지했어요.',
+  },
+
+  recall: {
+    title: '리콜된 제품이에요',
+    otherRevisionTitle: '같은 인증의 다른 번호가 리콜됐어요',
+    otherRevisionMessage: '이 기록과는 다른 제품일 수 있어요. 모델명을 비교해 보세요.',
+    types: { ordered: '리콜 명령', recommended: '리콜 권고', voluntary: '자발적 리콜' },
+    fields: { modelName: '리콜 모델', defect: '결함', hazard: '위해 내용', remedy: '조치 방법' },
+    openNotice: '리콜 공고 보기',
+  },
+};
