@@ -1,0 +1,131 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openCompany } from '@/components/navigation/links';
+import { getAccessibilityActionProps } from '@/components/ui/accessibilityActions';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { HighlightedText } from '@/components/ui/HighlightedText';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import type { Action } from '@/components/ui/TextButton';
+import { CATEGORY_ICONS } from '@/constants/categories';
+import { SOURCE_TONES } from '@/constants/sources';
+import { SPACING } from '@/constants/spacing';
+import { useFormatters, useMessages } from '@/contexts/LanguageContext';
+import { getRecordSubtitle, getRecordTitle } from '@/domain/recordTitle';
+import type { TextRange } from '@/domain/textRanges';
+import type { CertificationItem } from '@/integrations/api/generated';
+
+import { RecordCompanyLine } from './RecordCompanyLine';
+import { StatusBadge } from './StatusBadge';
+
+export type RecordRowOptions = {
+  highlights?: Partial<Record<'modelName' | 'productName' | 'companyName', readonly TextRange[]>>;
+  /** A matching value that the row does not otherwise show, such as a derived model. */
+  matchedField?: { label: string; text: string; ranges: readonly TextRange[] } | null;
+  isNew?: boolean;
+  badge?: BadgeProps;
+};
+
+type Props = RecordRowOptions & {
+  record: CertificationItem;
+  onPress: () => void;
+  /** Offered to screen readers in place of a gesture. */
+  gestureAction?: Action;
+  footer?: ReactNode;
+};
+
+/** A list memoizes the component that builds these props, such as `RecordListItem`. */
+export function RecordRow({
+  record,
+  highlights,
+  matchedField,
+  isNew,
+  badge,
+  onPress,
+  gestureAction,
+  footer,
+}: Props): ReactElement {
+  const { common } = useMessages();
+  const { formatRelativeDate } = useFormatters();
+  const { companyId } = record;
+  const subtitle = getRecordSubtitle(record);
+  // A screen reader treats the row as one element, which hides the nested company link.
+  const companyAction = companyId
+    ? { label: common.openCompany, onPress: () => openCompany(companyId) }
+    : undefined;
+
+  return (
+    <Pressable
+      testID="record-row"
+      onPress={onPress}
+      style={styles.row}
+      {...getAccessibilityActionProps([companyAction, gestureAction])}
+    >
+      <Avatar icon={CATEGORY_ICONS[record.category]} tone={SOURCE_TONES[record.source]} />
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <View style={styles.titleAndBadges}>
+            <HighlightedText
+              variant="rowTitle"
+              numberOfLines={1}
+              text={getRecordTitle(record)}
+              ranges={record.modelName ? highlights?.modelName : highlights?.productName}
+              style={styles.title}
+            />
+            {record.isRecalled && <Badge label={common.recalled} tone="danger" />}
+            {record.statusReason && <StatusBadge reason={record.statusReason} />}
+            {badge && <Badge {...badge} />}
+            {isNew && <Badge label={common.new} isFilled />}
+          </View>
+          <Text variant="caption" style={styles.date}>
+            {formatRelativeDate(record.certDate)}
+          </Text>
+        </View>
+        {subtitle !== null && (
+          <HighlightedText
+            variant="rowText"
+            numberOfLines={1}
+            text={subtitle}
+            ranges={highlights?.productName}
+          />
+        )}
+        {matchedField && (
+          <Text variant="small" numberOfLines={1}>
+            {matchedField.label}{' '}
+            <HighlightedText
+              variant="small"
+              color="textBody"
+              text={matchedField.text}
+              ranges={matchedField.ranges}
+            />
+          </Text>
+        )}
+        <RecordCompanyLine record={record} ranges={highlights?.companyName} />
+        {footer}
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.rowPadding,
+    paddingVertical: SPACING.md,
+  },
+  content: { flex: 1 },
+  heading: { flexDirection: 'row', gap: SPACING.sm },
+  titleAndBadges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.inlineGap,
+    rowGap: SPACING.xxs,
+  },
+  title: { maxWidth: '100%' },
+  date: { marginTop: SPACING.xxs },
+});
