@@ -1,8 +1,12 @@
 /** Loads and clears everything that the app keeps on the device. */
+import { useCachedHomeStore } from './cachedHomeStore';
 import { clearDeviceStorage } from './persistence/deviceStorage';
 import { usePreferencesStore } from './preferencesStore';
+import { useSavedCompaniesStore } from './savedCompaniesStore';
+import { useSavedRecordsStore } from './savedRecordsStore';
+import { dismissToast } from './toastStore';
 
-const PERSISTED_STORES = [usePreferencesStore];
+const PERSISTED_STORES = [useSavedCompaniesStore, useSavedRecordsStore, useCachedHomeStore, usePreferencesStore];
 
 /** Replaces the state of every persisted store with what the device holds. */
 export async function loadLocalData(): Promise<void> {
@@ -10,6 +14,8 @@ export async function loadLocalData(): Promise<void> {
 }
 
 export async function clearLocalData(): Promise<void> {
+  // An Undo action holds a copy of the deleted item.
+  dismissToast();
   await clearDeviceStorage();
   await loadLocalData();
 }

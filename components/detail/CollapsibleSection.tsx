@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useMessages } from '@/contexts/LanguageContext';
+
+type Props<Item> = {
+  title: string;
+  items: Item[];
+  collapsedCount: number;
+  renderItems: (visibleItems: Item[]) => ReactElement;
+};
+
+/** Shows the first `collapsedCount` items until it is expanded, and nothing when there are none. */
+export function CollapsibleSection<Item>({
+  title,
+  items,
+  collapsedCount,
+  renderItems,
+}: Props<Item>): ReactElement | null {
+  const { common, detail } = useMessages();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (items.length === 0) return null;
+
+  const toggleAction = {
+    label: isExpanded ? detail.showFewer : common.seeAll,
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={items.length > collapsedCount ? toggleAction : undefined}
+      />
+      {renderItems(isExpanded ? items : items.slice(0, collapsedCount))}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { DividedCard } from '@/components/ui/DividedCard';
+import { useMessages } from '@/contexts/LanguageContext';
+import type { CertificationDetail } from '@/integrations/api/generated';
+
+import { CollapsibleSection } from './CollapsibleSection';
+import { RevisionRow } from './RevisionRow';
+
+const COLLAPSED_REVISION_COUNT = 5;
+
+export function RevisionsSection({ record }: { record: CertificationDetail }): ReactElement {
+  const { detail } = useMessages();
+  return (
+    <CollapsibleSection
+      title={detail.revisions}
+      items={record.revisions}
+      collapsedCount={COLLAPSED_REVISION_COUNT}
+      renderItems={(revisions) => (
+        <DividedCard isInset>
+          {revisions.map((revision) => (
+            <RevisionRow
+              key={revision.id}
+              revision={revision}
+              isCurrent={revision.id === record.id}
+            />
+          ))}
+        </DividedCard>
+      )}
+    />
+  );
+}

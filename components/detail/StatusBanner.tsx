@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { STATUS_REASON_TONES } from '@/constants/statuses';
+import { useFormatters, useMessages } from '@/contexts/LanguageContext';
+import { joinPhrases } from '@/domain/phrases';
+import type { CertificationDetail, StatusReason } from '@/integrations/api/generated';
+
+import { getStatusTitle } from './statusTitle';
+
+const STATUS_REASON_ICONS: Record<StatusReason, IconName> = {
+  amended: 'information-circle',
+  expired: 'time',
+  sanctioned: 'alert-circle',
+  unknown: 'help-circle',
+  revoked: 'close-circle',
+  surrendered: 'close-circle',
+};
+
+export function StatusBanner({ record }: { record: CertificationDetail }): ReactElement {
+  const messages = useMessages();
+  const { formatRelativeDateTime } = useFormatters();
+  const { detail } = messages;
+  const { statusReason, agencyStatus } = record;
+  const provenance = joinPhrases([
+    agencyStatus && detail.agencyStatus(agencyStatus),
+    record.isFromFile
+      ? detail.fromFile
+      : detail.lastChecked(formatRelativeDateTime(record.updatedAt)),
+  ]);
+  return (
+    <Banner
+      tone={statusReason ? STATUS_REASON_TONES[statusReason] : 'success'}
+      icon={statusReason ? STATUS_REASON_ICONS[statusReason] : 'checkmark-circle'}
+      title={getStatusTitle(record, messages)}
+      message={statusReason ? detail.statusExplanations[statusReason] : undefined}
+    >
+      <Text variant="small" color="textBody">
+        {provenance}
+      </Text>
+    </Banner>
+  );
+}
