@@ -7,6 +7,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
+from certradar.api.broadcast import Broadcaster
 from certradar.database.engine import SessionFactory
 from certradar.domain.periods import Clock, get_kst_date
 
@@ -16,6 +17,7 @@ class AppContext:
     # Routes open their own session: a `yield` dependency can deadlock the thread pool under load.
     session_factory: SessionFactory
     clock: Clock
+    broadcaster: Broadcaster
 
     def get_today(self) -> date:
         return get_kst_date(self.clock())
