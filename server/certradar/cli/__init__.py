@@ -1,0 +1,1 @@
+"""The `certradar` command. Each command reads its settings and creates its engine and clients."""

@@ -1,0 +1,18 @@
+"""`certradar serve`."""
+
+from typing import Annotated
+
+import typer
+
+from certradar.api.server import run_server
+from certradar.cli.database import connect_database
+
+
+def serve_api(
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="The port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
+) -> None:
+    """Run the HTTP API."""
+    connect_database()
+    run_server(host=host, port=port, worker_count=workers)

@@ -1,0 +1,1 @@
+"""Fetches, validates and stores agency records, and records each run."""

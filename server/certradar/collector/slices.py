@@ -1,0 +1,69 @@
+"""Reads one date slice from an agency and stores it."""
+
+from collections.abc import Iterator, Sequence
+
+from more_itertools import chunked
+
+from certradar.collector.progress import track_progress
+from certradar.collector.run_state import RunRecorder
+from certradar.database.storage import load_stored_records
+from certradar.domain.details import needs_detail
+from certradar.domain.enums import RunKind
+from certradar.domain.periods import DateRange
+from certradar.domain.records import SourceRecord
+from certradar.sources.protocol import SourceClient
+from certradar.sources.results import FetchResult, RejectedRow
+
+# At one request a second, a failure discards less than two minutes of requests.
+DETAIL_BATCH_SIZE = 100
+
+
+def track_slices(recorder: RunRecorder, date_slices: Sequence[DateRange]) -> Iterator[DateRange]:
+    """Yield each slice, and record it as read once the caller's loop body has finished."""
+    for date_slice in track_progress(date_slices, "Reading lists", recorder.report_progress):
+        yield date_slice
+        with recorder.update_run() as run:
+            run.read_through = date_slice.end
+
+
+def store_with_details(
+    recorder: RunRecorder, client: SourceClient, listing: FetchResult[SourceRecord], kind: RunKind
+) -> None:
+    """Store `listing`, with the detail in place of each new or changed record."""
+    recorder.report_rejected_rows(listing.rejected_rows)
+    cert_numbers = [record.cert_number for record in listing.records]
+    with recorder.session_factory() as session:
+        stored_records = load_stored_records(session, client.source, cert_numbers)
+
+    complete_records, incomplete_records = [], []
+    for record in listing.records:
+        if needs_detail(record, stored_records.get(record.cert_number)):
+            incomplete_records.append(record)
+        else:
+            complete_records.append(record)
+
+    if complete_records:
+        recorder.store_records(complete_records, kind)
+    store_details(recorder, client, incomplete_records, kind)
+
+
+def store_details(
+    recorder: RunRecorder, client: SourceClient, records: Sequence[SourceRecord], kind: RunKind
+) -> None:
+    """Fetch and store the detail of each record. One without a valid detail is stored as listed."""
+    details = (
+        _fetch_detail(recorder, client, record)
+        for record in track_progress(records, "Fetching details", recorder.report_progress)
+    )
+    for batch in chunked(details, DETAIL_BATCH_SIZE):
+        recorder.store_records(batch, kind)
+
+
+def _fetch_detail(
+    recorder: RunRecorder, client: SourceClient, listed_record: SourceRecord
+) -> SourceRecord:
+    detail = client.fetch_detail(listed_record)
+    if isinstance(detail, RejectedRow):
+        recorder.report_rejected_rows([detail])
+        return listed_record
+    return detail

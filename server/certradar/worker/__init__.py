@@ -1,0 +1,1 @@
+"""The Celery application. Its tasks only call the collector."""
