@@ -36,7 +36,8 @@ def build_row(stored: StoredRecord) -> dict[str, Any]:
 
 def build_stored_record(certification: Certification) -> StoredRecord:
     values = _get_attributes(certification, _RECORD_COLUMNS)
-    record = SourceRecord(**values | {"derived_models": tuple(certification.derived_models)})
+    values["derived_models"] = tuple(certification.derived_models)
+    record = SourceRecord(**values)
     return StoredRecord(record=record, **_get_attributes(certification, _HISTORY_COLUMNS))
 
 

@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Collection
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from certradar.database.bulk import match_any
@@ -40,7 +40,7 @@ def load_company_counts(session: Session, company_id: str, scope: CompanyScope) 
 
 def list_top_manufacturers(session: Session, company_id: str, limit: int) -> list[tuple[str, int]]:
     """Return (most frequent spelling, record count) per manufacturer, largest first."""
-    spellings = array_agg(
+    spellings = func.array_agg(
         aggregate_order_by(CompanyShare.spelling, CompanyShare.count.desc(), CompanyShare.spelling)
     )
     record_count = func.sum(CompanyShare.count)

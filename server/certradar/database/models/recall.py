@@ -23,7 +23,7 @@ class RecallNumber(Base):
     def match_number(
         cls,
         cert_number: SQLColumnExpression[str] | str,
-        number_family: SQLColumnExpression[str | None] | str,
+        number_family: SQLColumnExpression[str | None] | str | None,
     ) -> ColumnElement[bool]:
         """Match `cert_number` or its bare `number_family`. Another revision is another product."""
         return cls.cert_number.in_([func.upper(cert_number), number_family])
