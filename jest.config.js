@@ -4,6 +4,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    clearMocks: true,
     testMatch: ['**/*.test.ts?(x)'],
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/e2e/', '<rootDir>/dist/'],
     moduleNameMapper: {

@@ -6,7 +6,12 @@ import { useSavedCompaniesStore } from './savedCompaniesStore';
 import { useSavedRecordsStore } from './savedRecordsStore';
 import { dismissToast } from './toastStore';
 
-const PERSISTED_STORES = [useSavedCompaniesStore, useSavedRecordsStore, useCachedHomeStore, usePreferencesStore];
+const PERSISTED_STORES = [
+  useSavedCompaniesStore,
+  useSavedRecordsStore,
+  useCachedHomeStore,
+  usePreferencesStore,
+];
 
 /** Replaces the state of every persisted store with what the device holds. */
 export async function loadLocalData(): Promise<void> {

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { createDeviceStorage, getStorageKey } from './deviceStorage';
+import { createDeviceStorage } from './deviceStorage';
+import { getStorageKey } from './storageKeys';
 
 /**
  * Creates a store that is kept on the device. Add it to the list in `stores/localData.ts`.

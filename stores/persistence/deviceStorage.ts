@@ -2,21 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import type { PersistStorage } from 'zustand/middleware';
 
-const KEY_PREFIX = 'certradar:';
+import { parseJson } from '@/domain/json';
 
-/** Raised when a stored format changes, so that one version never overwrites another's data. */
-const STORAGE_VERSION = 1;
+import { STORAGE_KEY_PREFIX } from './storageKeys';
 
 /** Changes on every write that did not reach the device, so that the user can be told. */
 export const writeFailureStore = createStore(() => ({ failureCount: 0 }));
 
-export function getStorageKey(name: string): string {
-  return `${KEY_PREFIX}${name}:v${STORAGE_VERSION}`;
-}
-
 /** Returns AsyncStorage for one store. It refuses to write until the stored value was read. */
 export function createDeviceStorage(): PersistStorage<unknown> {
   let wasRead = false;
+
+  async function writeState(key: string, state: unknown): Promise<void> {
+    if (!wasRead) {
+      throw new Error(`Storage key ${key} must be read before it is written`);
+    }
+    await AsyncStorage.setItem(key, JSON.stringify(state));
+  }
 
   return {
     async getItem(key) {
@@ -25,13 +27,7 @@ export function createDeviceStorage(): PersistStorage<unknown> {
       wasRead = true;
       return text === null ? null : { state: parseJson(text) };
     },
-    async setItem(key, { state }) {
-      if (wasRead) {
-        await AsyncStorage.setItem(key, JSON.stringify(state)).catch(reportWriteFailure);
-      } else {
-        reportWriteFailure();
-      }
-    },
+    setItem: (key, { state }) => writeState(key, state).catch(reportWriteFailure),
     removeItem: (key) => AsyncStorage.removeItem(key),
   };
 }
@@ -39,15 +35,7 @@ export function createDeviceStorage(): PersistStorage<unknown> {
 /** Removes the app's keys of every storage version. */
 export async function clearDeviceStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
 }
 
 function reportWriteFailure(): void {

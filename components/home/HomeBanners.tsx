@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useFormatters, useMessages } from '@/contexts/LanguageContext';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { getApiErrorKind } from '@/integrations/api/apiError';
+import type { SourceSummary } from '@/integrations/api/generated';
+
+type ConnectionBannerProps = { error: Error | null; fetchedAt: number; onRetry: () => void };
+
+/** Says why Home shows earlier data, when it could not be refreshed. */
+export function ConnectionBanner({
+  error,
+  fetchedAt,
+  onRetry,
+}: ConnectionBannerProps): ReactElement | null {
+  const { common, home } = useMessages();
+  const isOnline = useIsOnline();
+  const fetchTime = useFormatters().formatMonthDayTime(fetchedAt);
+
+  if (!isOnline || (error && getApiErrorKind(error) === 'offline')) {
+    return <Banner icon="cloud-offline" title={home.offline(fetchTime)} />;
+  }
+  if (!error) return null;
+  return (
+    <Banner
+      icon="alert-circle"
+      title={common.errors.server.title}
+      message={home.showingCachedData(fetchTime)}
+      action={{ label: common.retry, onPress: onRetry }}
+    />
+  );
+}
+
+export function DelayBanner({ sources }: { sources: SourceSummary[] }): ReactElement {
+  const { delay } = useMessages().home;
+  const { formatMonthDayTime } = useFormatters();
+  const lines = sources.map(({ source, lastSyncedAt }) =>
+    lastSyncedAt
+      ? delay.lastSynced(source, formatMonthDayTime(lastSyncedAt))
+      : delay.neverSynced(source),
+  );
+
+  return <Banner tone="warning" icon="time" title={delay.title} message={lines.join('\n')} />;
+}

@@ -1,0 +1,13 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromiumPath() {
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!chromiumPath) {
+    throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable');
+  }
+  return chromiumPath;
+}
