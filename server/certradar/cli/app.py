@@ -8,12 +8,15 @@ from certradar.cli.commands.backfill import backfill_source
 from certradar.cli.commands.beat import start_beat
 from certradar.cli.commands.check_sources import check_sources
 from certradar.cli.commands.collect import collect_source
+from certradar.cli.commands.create_token import create_token
 from certradar.cli.commands.import_file import import_file
 from certradar.cli.commands.rebuild import rebuild_database
+from certradar.cli.commands.serve import serve_api
 from certradar.cli.commands.worker import start_worker
 from certradar.cli.errors import exit_on_failure
 
 COMMANDS: dict[str, Callable[..., None]] = {
+    "serve": serve_api,
     "worker": start_worker,
     "beat": start_beat,
     "collect": collect_source,
@@ -21,6 +24,7 @@ COMMANDS: dict[str, Callable[..., None]] = {
     "backfill": backfill_source,
     "check-sources": check_sources,
     "rebuild": rebuild_database,
+    "create-token": create_token,
 }
 
 app = typer.Typer(

@@ -10,6 +10,7 @@ from certradar.collector.progress import ProgressCallback, ignore_progress
 from certradar.database.engine import SessionFactory
 from certradar.database.models import SyncRun
 from certradar.database.run_locks import RunLock, hold_run_lock
+from certradar.database.search.maintenance import flush_search_indexes
 from certradar.database.storage import store_records
 from certradar.database.sync_runs import create_collection_run, fail_abandoned_runs
 from certradar.domain.enums import RunKind, RunState, Source
@@ -48,6 +49,8 @@ class RunRecorder:
             run.state = RunState.RUNNING
         try:
             yield
+            with self.session_factory.begin() as session:
+                flush_search_indexes(session)
         except (Exception, KeyboardInterrupt) as error:
             self._finish_run(RunState.FAILED, describe_error(error))
             raise

@@ -1,12 +1,17 @@
 """Creates the Celery application and runs its worker and beat."""
 
+import logging
+
 from celery import Celery
 from celery.schedules import crontab
+from celery.signals import setup_logging
 
+from certradar.logs import configure_logging
 from certradar.worker.settings import BrokerSettings
 from certradar.worker.ticks import TICKS
 
 TICK_EXPIRY_SECONDS = 60
+PER_TICK_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
 
 
 def create_celery_app(settings: BrokerSettings) -> Celery:
@@ -35,8 +40,19 @@ def create_celery_app(settings: BrokerSettings) -> Celery:
 
 
 def run_worker(app: Celery, *, with_beat: bool = False) -> None:
-    app.start(["--quiet", "worker", *(["--beat"] if with_beat else [])])
+    _run_program(app, ["worker", "--beat"] if with_beat else ["worker"])
 
 
 def run_beat(app: Celery) -> None:
-    app.start(["--quiet", "beat"])
+    _run_program(app, ["beat"])
+
+
+def _run_program(app: Celery, arguments: list[str]) -> None:
+    setup_logging.connect(_configure_celery_logging)
+    app.start(["--quiet", *arguments])
+
+
+def _configure_celery_logging(**_signal_arguments: object) -> None:
+    configure_logging()
+    for logger_name in PER_TICK_LOGGER_NAMES:
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
