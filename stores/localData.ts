@@ -1,12 +1,19 @@
 /** Loads and clears everything that the app keeps on the device. */
+import { deleteExportedFiles } from '@/integrations/exportFiles';
+
 import { useCachedHomeStore } from './cachedHomeStore';
 import { clearDeviceStorage } from './persistence/deviceStorage';
 import { usePreferencesStore } from './preferencesStore';
+import { useRecentSearchesStore } from './recentSearchesStore';
 import { useSavedCompaniesStore } from './savedCompaniesStore';
 import { useSavedRecordsStore } from './savedRecordsStore';
+import { useSavedSearchesStore } from './savedSearchesStore';
+import { searchTabActions } from './searchStore';
 import { dismissToast } from './toastStore';
 
 const PERSISTED_STORES = [
+  useRecentSearchesStore,
+  useSavedSearchesStore,
   useSavedCompaniesStore,
   useSavedRecordsStore,
   useCachedHomeStore,
@@ -21,6 +28,8 @@ export async function loadLocalData(): Promise<void> {
 export async function clearLocalData(): Promise<void> {
   // An Undo action holds a copy of the deleted item.
   dismissToast();
+  searchTabActions.resetSearch();
   await clearDeviceStorage();
   await loadLocalData();
+  await deleteExportedFiles();
 }
