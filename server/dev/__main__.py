@@ -30,7 +30,7 @@ def serve_samples(
 ) -> None:
     """Serve the API with sample records, on every interface so that a phone can reach it."""
     with open_environment(
-        database_name, should_reset=reset, history_day_count=history_days
+        database_name, get_current_time, should_reset=reset, history_day_count=history_days
     ) as environment:
         # Request lines would scroll Expo's QR code out of the terminal.
         access_logger.setLevel(logging.WARNING)
@@ -41,7 +41,7 @@ def create_dev_app(environment: DevEnvironment) -> FastAPI:
     settings = ApiSettings()
     app = create_app(
         create_session_factory(create_api_engine(environment.database_url)),
-        get_current_time,
+        environment.clock,
         cors_origins=BROWSER_ORIGINS + settings.cors_origins,
         admin_config=build_admin_config(settings),
     )

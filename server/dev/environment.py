@@ -17,7 +17,7 @@ from certradar.database.coverage import list_read_ranges
 from certradar.database.engine import SessionFactory, create_batch_engine, create_session_factory
 from certradar.database.maintenance import analyze_tables
 from certradar.domain.enums import RunKind, Source
-from certradar.domain.periods import DateRange, get_current_time, get_kst_date
+from certradar.domain.periods import Clock, DateRange, get_kst_date
 from certradar.domain.records import SourceRecord
 from certradar.domain.schedule import FIRST_RUN_DAY_COUNT, RunPlan
 from certradar.sources.kc.client import KcClient
@@ -35,27 +35,30 @@ class DevEnvironment:
     database_url: URL
     session_factory: SessionFactory
     stand_in: AgencyStandIn
+    clock: Clock
 
     def build_client_factory(self, source: Source) -> ClientFactory:
         create_kc_client = partial(KcClient, api_key=self.stand_in.api_key)
-        return partial(
-            create_kc_client if source is Source.KC else RraClient,
-            clock=get_current_time,
+        create_client = create_kc_client if source is Source.KC else RraClient
+        return lambda http_client: create_client(
+            http_client,
+            clock=self.clock,
             base_url=self.stand_in.base_url,
             request_interval_seconds=0,
         )
 
     def collect_sources(self) -> None:
         """Make a daily run of each source through its real client."""
-        for source in Source:
-            with httpx.Client() as http_client:
+        with httpx.Client(trust_env=False) as http_client:
+            for source in Source:
                 client = self.build_client_factory(source)(http_client)
-                run_daily_collection(self.session_factory, client, get_current_time)
+                run_daily_collection(self.session_factory, client, self.clock)
 
 
 @contextmanager
 def open_environment(
-    database_name: str = DEV_DATABASE_NAME,
+    database_name: str,
+    clock: Clock,
     *,
     should_reset: bool = False,
     history_day_count: int = HISTORY_DAY_COUNT,
@@ -63,15 +66,15 @@ def open_environment(
     """Start the stand-in, and add the days that the database lacks, through today."""
     database_url = _prepare_database_or_exit(database_name, should_reset)
     typer.echo(f"Loading sample records into {database_name}. They are not real certifications.")
-    today = get_kst_date(get_current_time())
+    today = get_kst_date(clock())
     first_date = today - timedelta(days=history_day_count)
-    records = generate_history(SAMPLE_SEED, DateRange(first_date, today))
-    session_factory = create_session_factory(create_batch_engine(database_url))
     history_range = DateRange(first_date, today - timedelta(days=FIRST_RUN_DAY_COUNT))
-    for source in Source:
-        _store_missing_history(session_factory, source, history_range, records)
+    records = generate_history(SAMPLE_SEED, DateRange(first_date, today))
     with AgencyStandIn(records, generate_recalls(SAMPLE_SEED, records, today)) as stand_in:
-        environment = DevEnvironment(database_url, session_factory, stand_in)
+        session_factory = create_session_factory(create_batch_engine(database_url))
+        environment = DevEnvironment(database_url, session_factory, stand_in, clock)
+        for source in Source:
+            _store_missing_history(environment, source, history_range, records)
         environment.collect_sources()
         yield environment
 
@@ -86,12 +89,13 @@ def _prepare_database_or_exit(database_name: str, should_reset: bool) -> URL:
 
 
 def _store_missing_history(
-    session_factory: SessionFactory,
+    environment: DevEnvironment,
     source: Source,
     history_range: DateRange,
     records: list[SourceRecord],
 ) -> None:
     """Store the days that no earlier start stored, as a backfill that skips the HTTP requests."""
+    session_factory = environment.session_factory
     with session_factory() as session:
         read_ranges = list_read_ranges(session, source, history_range)
     next_dates = [read_range.end + timedelta(days=1) for read_range in read_ranges]
@@ -104,7 +108,7 @@ def _store_missing_history(
     if not missing_records:
         return
     plan = RunPlan(RunKind.BACKFILL, missing_range)
-    recorder = create_recorder(session_factory, source, get_current_time, plan)
+    recorder = create_recorder(session_factory, source, environment.clock, plan)
     with recorder.track_state():
         recorder.store_records(missing_records, plan.kind)
         with recorder.update_run() as run:

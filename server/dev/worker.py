@@ -21,14 +21,14 @@ def run_dev_worker(database_name: str = DEV_DATABASE_NAME) -> None:
         redis_url=os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL,
         redis_key_prefix=f"{database_name}:",
     )
-    with open_environment(database_name) as environment:
+    with open_environment(database_name, get_current_time) as environment:
         context = TaskContext(
             session_factory=environment.session_factory,
             client_factories={
                 source: environment.build_client_factory(source) for source in Source
             },
             mail_settings=MailSettings(),
-            clock=get_current_time,
+            clock=environment.clock,
         )
         app = create_celery_app(broker_settings)
         register_tasks(app, context)
