@@ -1,0 +1,114 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
+import { DebouncedSearchField } from '@/components/search/DebouncedSearchField';
+import { CardList } from '@/components/ui/CardList';
+import { ErrorStateView } from '@/components/ui/ErrorStateView';
+import { PagedListFooter } from '@/components/ui/PagedListFooter';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StateView } from '@/components/ui/StateView';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/spacing';
+import { useMessages } from '@/contexts/LanguageContext';
+import { findTermRanges } from '@/domain/search/highlights';
+import { normalizeText } from '@/domain/search/normalization';
+import { parseQuery } from '@/domain/search/search';
+import { loadNextPage } from '@/hooks/loadNextPage';
+import { useCompanyList } from '@/hooks/useCompanyList';
+
+import { CompanyListSkeleton } from './CompanyListSkeleton';
+import { CompanyRow } from './CompanyRow';
+
+type Props = {
+  onSelect: (companyId: string) => void;
+  excludedId?: string;
+  /** Shown above the list while the field is empty. */
+  suggestions?: ReactNode;
+};
+
+/** A search field over the paged list of companies. */
+export function CompanySearch({ onSelect, excludedId, suggestions }: Props): ReactElement {
+  const {
+    common,
+    company: { list },
+  } = useMessages();
+  const [fieldText, setFieldText] = useState('');
+  const [fieldKey, setFieldKey] = useState(0);
+  const text = parseQuery(fieldText);
+  const terms = text.split(' ').map(normalizeText).filter(Boolean);
+  const query = useCompanyList(text);
+  const companies = query.data?.filter(({ id }) => id !== excludedId) ?? [];
+
+  function clearField(): void {
+    setFieldText('');
+    setFieldKey(fieldKey + 1);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (query.error) return <ErrorStateView error={query.error} onRetry={query.refetch} />;
+    if (query.isPending || query.isPlaceholderData) return <CompanyListSkeleton />;
+    if (text)
+      return (
+        <StateView
+          icon="search-outline"
+          {...list.noMatch}
+          action={{ label: list.clearSearch, onPress: clearField }}
+        />
+      );
+    return (
+      <StateView
+        icon="business-outline"
+        tone="accent"
+        {...list.empty}
+        action={{ label: common.retry, onPress: () => query.refetch() }}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {companies.length > 0 && <RefetchErrorBanner query={query} />}
+      {!text && suggestions}
+      {!text && (query.isPending || companies.length > 0) && (
+        <SectionHeader title={list.allCompanies}>
+          <Text variant="caption">{list.largestFirst}</Text>
+        </SectionHeader>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <DebouncedSearchField
+        key={fieldKey}
+        placeholder={list.placeholder}
+        onTextSettled={setFieldText}
+        style={styles.field}
+      />
+      <CardList
+        // A new text starts at the top of its list.
+        key={`list-${text}`}
+        testID="company-list"
+        items={companies}
+        keyExtractor={({ id }) => id}
+        renderRow={(company) => (
+          <CompanyRow
+            company={company}
+            highlights={findTermRanges(company.name, terms)}
+            onPress={() => onSelect(company.id)}
+          />
+        )}
+        header={header}
+        footer={<PagedListFooter query={query} />}
+        emptyState={renderEmptyState()}
+        onEndReached={() => loadNextPage(query)}
+        onRefresh={query.refetch}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+});

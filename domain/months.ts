@@ -1,0 +1,17 @@
+/** A month is `YYYY-MM`, and a date is `YYYY-MM-DD`. */
+import type { DateRange } from './search/filters';
+
+export function getYear(monthOrDate: string): string {
+  return monthOrDate.slice(0, 4);
+}
+
+/** January is 1. */
+export function getMonthNumber(month: string): number {
+  return Number(month.slice(5, 7));
+}
+
+export function getMonthRange(month: string): DateRange {
+  // Day 0 of the following month is the last day of this one.
+  const lastDay = new Date(Date.UTC(Number(getYear(month)), getMonthNumber(month), 0));
+  return { from: `${month}-01`, to: `${month}-${lastDay.getUTCDate()}` };
+}
