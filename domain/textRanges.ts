@@ -17,3 +17,22 @@ export function splitByRanges(text: string, ranges: readonly TextRange[]): TextS
   segments.push({ text: text.slice(offset), isHighlighted: false });
   return segments.filter((segment) => segment.text !== '');
 }
+
+/** What one line of a row holds on a narrow phone. */
+const VISIBLE_COLUMN_COUNT = 32;
+const CONTEXT_LENGTH = 6;
+
+/** A Hangul syllable is about as wide as two ASCII characters. */
+function countColumns(text: string): number {
+  return text.replace(/[^ -~]/gu, '..').length;
+}
+
+/** Shortens the text before the first highlight when one line would end before that highlight does. */
+export function elideLeadingText(segments: TextSegment[]): TextSegment[] {
+  const [prefix, highlight] = segments;
+  if (!prefix || prefix.isHighlighted || !highlight) return segments;
+  const context = [...prefix.text].slice(-CONTEXT_LENGTH).join('');
+  const isVisible = countColumns(prefix.text + highlight.text) <= VISIBLE_COLUMN_COUNT;
+  if (isVisible || context === prefix.text) return segments;
+  return [{ ...prefix, text: `…${context}` }, ...segments.slice(1)];
+}

@@ -13,27 +13,36 @@ type SaveFeedback = {
   reportRemoval: (restore: () => boolean) => void;
 };
 
-/** The haptics and toasts that follow a change to one of the saved lists. */
-export function useSaveFeedback(segment: SavedSegment): SaveFeedback {
+type ListMessages = { saved: string; removed: string; limitReached: string };
+
+/** The haptics and toasts that follow a change to a capped list. `onManage` opens that list. */
+export function useListFeedback(listMessages: ListMessages, onManage: () => void): SaveFeedback {
   const { common, saved } = useMessages();
 
   function reportFullList(): void {
-    const onPress = (): void => router.dismissTo({ pathname: '/saved', params: { segment } });
-    showToast({ message: saved[segment].limitReached, action: { label: saved.manage, onPress } });
+    showToast({
+      message: listMessages.limitReached,
+      action: { label: saved.manage, onPress: onManage },
+    });
   }
 
   return {
     reportSave(wasSaved) {
       if (!wasSaved) return reportFullList();
       playSuccessHaptic();
-      showToast({ message: saved[segment].saved });
+      showToast({ message: listMessages.saved });
     },
     reportRemoval(restore) {
       const onPress = (): void => {
         if (!restore()) reportFullList();
       };
       playImpactHaptic();
-      showToast({ message: saved[segment].removed, action: { label: common.undo, onPress } });
+      showToast({ message: listMessages.removed, action: { label: common.undo, onPress } });
     },
   };
+}
+
+export function useSaveFeedback(segment: SavedSegment): SaveFeedback {
+  const openSaved = (): void => router.dismissTo({ pathname: '/saved', params: { segment } });
+  return useListFeedback(useMessages().saved[segment], openSaved);
 }

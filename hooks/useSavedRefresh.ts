@@ -1,11 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
 import type { ApiClient } from '@/integrations/api/apiClient';
 import { refreshSavedCompanies, useSavedCompaniesStore } from '@/stores/savedCompaniesStore';
 import { refreshSavedRecords, useSavedRecordsStore } from '@/stores/savedRecordsStore';
+
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 // The ids are not part of the key, so that saving or deleting an item sends no request.
 const QUERY_KEY = ['news', 'saved-items'];
@@ -26,22 +26,11 @@ async function lookUpSavedCompanies(apiClient: ApiClient, signal: AbortSignal): 
  */
 export function useSavedRefresh(): () => Promise<unknown> {
   const apiClient = useApiClient();
-  const queryClient = useQueryClient();
   const { refetch } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: ({ signal }) =>
       Promise.all([lookUpSavedRecords(apiClient, signal), lookUpSavedCompanies(apiClient, signal)]),
   });
-
-  // A tab stays mounted, so returning to it triggers no refetch by itself.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey: QUERY_KEY, stale: true },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
-
+  useRefetchOnFocus(QUERY_KEY);
   return refetch;
 }

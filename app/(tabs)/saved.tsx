@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportButton } from '@/components/saved/ExportButton';
 import { SavedCompanyList } from '@/components/saved/SavedCompanyList';
 import { SavedRecordList } from '@/components/saved/SavedRecordList';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +29,9 @@ export default function SavedScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={messages.common.tabs.saved} />
+      <ScreenHeader title={messages.common.tabs.saved}>
+        {counts.records > 0 && <ExportButton />}
+      </ScreenHeader>
       <View style={styles.segments}>
         <Segments
           options={options}

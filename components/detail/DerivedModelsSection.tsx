@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { CollapsibleSection } from '@/components/ui/CollapsibleSection';
 import { useMessages } from '@/contexts/LanguageContext';
 import { useCopyText } from '@/hooks/useCopyText';
-
-import { CollapsibleSection } from './CollapsibleSection';
 
 const COLLAPSED_MODEL_COUNT = 9;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { CollapsibleSection } from '@/components/ui/CollapsibleSection';
 import { DividedCard } from '@/components/ui/DividedCard';
 import { useMessages } from '@/contexts/LanguageContext';
 import type { CertificationDetail } from '@/integrations/api/generated';
 
-import { CollapsibleSection } from './CollapsibleSection';
 import { RevisionRow } from './RevisionRow';
 
 const COLLAPSED_REVISION_COUNT = 5;

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { CardRow } from './CardRow';
@@ -11,6 +11,8 @@ export type ListOptions = {
   emptyState?: ReactElement | null;
   onEndReached?: () => void;
   onRefresh?: RefreshHandler;
+  /** The list returns to the top when this changes. */
+  scrollResetKey?: string;
   testID?: string;
 };
 
@@ -28,11 +30,17 @@ export function CardList<Item>({
   footer,
   emptyState,
   onRefresh,
+  scrollResetKey,
   ...listProps
 }: Props<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const scrollProps = useScreenScrollProps(onRefresh);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlatList
       ref={listRef}

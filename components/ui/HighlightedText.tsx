@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { splitByRanges, type TextRange } from '@/domain/textRanges';
+import { elideLeadingText, splitByRanges, type TextRange } from '@/domain/textRanges';
 
 import { Text, type TextProps } from './Text';
 
 type Props = Omit<TextProps, 'children'> & { text: string; ranges?: readonly TextRange[] };
 
 export function HighlightedText({ text, ranges = [], ...textProps }: Props): ReactElement {
+  const segments = splitByRanges(text, ranges);
+  const visibleSegments = textProps.numberOfLines === 1 ? elideLeadingText(segments) : segments;
   return (
     <Text {...textProps}>
-      {splitByRanges(text, ranges).map((segment, index) =>
+      {visibleSegments.map((segment, index) =>
         segment.isHighlighted ? (
           <Text
             key={index}

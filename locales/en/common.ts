@@ -16,6 +16,7 @@ export const commonMessages: Messages['common'] = {
   loading: 'Loading',
   retry: 'Retry',
   seeAll: 'See all',
+  showFewer: 'Show fewer',
   undo: 'Undo',
 
   new: 'New',

@@ -28,7 +28,6 @@ export const detailMessages: Messages['detail'] = {
   },
 
   derivedModels: (count) => formatQuantity(count, 'derived model'),
-  showFewer: 'Show fewer',
   revisions: 'Revisions',
   currentRevision: 'This record',
   activeRevision: 'Conforming',

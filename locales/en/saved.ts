@@ -6,13 +6,11 @@ import type { Messages } from '@/locales/ko';
 
 export const savedMessages: Messages['saved'] = {
   manage: 'Manage',
-  export: 'Export saved records',
   noLongerListed: 'No longer listed',
   changes: {
     recalled: 'Recalled since you saved it',
     statusChanged: 'Status changed since you saved it',
   },
-  latestRecord: (date) => `Latest: ${date}`,
   newSinceLastVisit: (count) => `New since last visit · ${formatCount(count)}`,
   records: {
     segment: 'Records',

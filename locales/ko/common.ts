@@ -13,6 +13,7 @@ export const commonMessages = {
   loading: '불러오는 중',
   retry: '다시 시도',
   seeAll: '전체 보기',
+  showFewer: '접기',
   undo: '되돌리기',
 
   new: '신규',

@@ -23,7 +23,6 @@ export const detailMessages = {
   },
 
   derivedModels: (count: number) => `파생 모델 ${count}`,
-  showFewer: '접기',
   revisions: '이 인증의 이력',
   currentRevision: '지금 보는 기록',
   activeRevision: '적합',

@@ -5,13 +5,11 @@ import { MAX_SAVED_RECORDS } from '@/domain/saved/savedRecord';
 
 export const savedMessages = {
   manage: '정리하기',
-  export: '저장한 기록 내보내기',
   noLongerListed: '목록에서 제외됨',
   changes: {
     recalled: '저장한 뒤 리콜됐어요',
     statusChanged: '저장한 뒤 상태가 바뀌었어요',
   },
-  latestRecord: (date: string) => `최근 등록 ${date}`,
   newSinceLastVisit: (count: number) => `새 기록 ${formatCount(count)}`,
   records: {
     segment: '기록',

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 
-import { CollapsibleSection } from '@/components/detail/CollapsibleSection';
 import { useSavedSearchFeedback } from '@/components/search/useSavedSearchFeedback';
+import { CollapsibleSection } from '@/components/ui/CollapsibleSection';
 import { DividedCard } from '@/components/ui/DividedCard';
 import { useMessages } from '@/contexts/LanguageContext';
 import { useSearchActions } from '@/contexts/SearchContext';

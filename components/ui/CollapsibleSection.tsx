@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useMessages } from '@/contexts/LanguageContext';
+
+import { SectionHeader } from './SectionHeader';
 
 type Props<Item> = {
   title: string;
@@ -17,12 +18,12 @@ export function CollapsibleSection<Item>({
   collapsedCount,
   renderItems,
 }: Props<Item>): ReactElement | null {
-  const { common, detail } = useMessages();
+  const { common } = useMessages();
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0) return null;
 
   const toggleAction = {
-    label: isExpanded ? detail.showFewer : common.seeAll,
+    label: isExpanded ? common.showFewer : common.seeAll,
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (
