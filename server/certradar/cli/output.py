@@ -13,19 +13,23 @@ from certradar.database.models import SyncRun
 
 @contextmanager
 def show_progress() -> Iterator[ProgressCallback]:
-    """Yield a callback that draws one bar per phase."""
+    """Yield a callback that draws one bar per phase. Nothing is printed before its first call."""
+    progress = Progress(*Progress.get_default_columns(), MofNCompleteColumn(), console=Console())
     task_ids: dict[str, TaskID] = {}
-    columns = (*Progress.get_default_columns(), MofNCompleteColumn())
-    with Progress(*columns, console=Console()) as progress:
 
-        def report_progress(phase: str, completed_count: int, total_count: int) -> None:
-            if phase not in task_ids:
-                task_ids[phase] = progress.add_task(phase)
-            elif completed_count == 0:
-                progress.reset(task_ids[phase])
-            progress.update(task_ids[phase], completed=completed_count, total=total_count)
+    def report_progress(phase: str, completed_count: int, total_count: int) -> None:
+        if phase not in task_ids:
+            task_ids[phase] = progress.add_task(phase)
+            progress.start()
+        elif completed_count == 0:
+            progress.reset(task_ids[phase])
+        progress.update(task_ids[phase], completed=completed_count, total=total_count)
 
+    try:
         yield report_progress
+    finally:
+        if task_ids:
+            progress.stop()
 
 
 def print_run_summary(run: SyncRun) -> None:

@@ -6,10 +6,11 @@ import logging
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from pydantic import NameEmail
 
+from certradar.collector.errors import describe_error
 from certradar.collector.settings import MailSettings
 from certradar.database.engine import SessionFactory
 from certradar.database.models import SyncRun
-from certradar.database.sync_runs import lock_unalerted_failure
+from certradar.database.sync_runs import lock_unalerted_failures
 from certradar.domain.periods import Clock
 from certradar.domain.schedule import DAILY_RUN_TIME
 
@@ -21,16 +22,18 @@ logger = logging.getLogger(__name__)
 def send_pending_alerts(
     session_factory: SessionFactory, settings: MailSettings, clock: Clock
 ) -> None:
-    """Send one alert per failure. If sending raises, the alert stays pending for the next call."""
-    while True:
-        with session_factory.begin() as session:
-            run = lock_unalerted_failure(session)
-            if run is None:
-                return
+    """Send one alert per failure. An alert that cannot be sent stays pending for the next call."""
+    with session_factory.begin() as session:
+        for run in lock_unalerted_failures(session):
             subject = f"CertRadar: {run.source} collection failed on {run.run_date}"
             logger.error("%s: %s", subject, run.error)
-            if settings.mail_server:
-                _send_mail(settings, subject, _build_body(run))
+            try:
+                if settings.mail_server:
+                    _send_mail(settings, subject, _build_body(run))
+            # fastapi-mail's own errors and those of its SMTP library share no narrower base class.
+            except Exception as error:
+                logger.error("The alert mail was not sent: %s", describe_error(error))
+                return
             run.alerted_at = clock()
 
 

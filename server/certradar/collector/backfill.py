@@ -1,9 +1,9 @@
 """Backfill runs: history, read on an operator's request."""
 
+from certradar.collector.details import store_details
 from certradar.collector.errors import CollectorError
 from certradar.collector.progress import ProgressCallback, ignore_progress, track_progress
 from certradar.collector.run_state import RunRecorder, claim_runs, create_recorder
-from certradar.collector.slices import store_details, track_slices
 from certradar.database.coverage import list_read_ranges
 from certradar.database.engine import SessionFactory
 from certradar.database.maintenance import analyze_tables
@@ -44,10 +44,11 @@ def _store_lists(recorder: RunRecorder, client: SourceClient, date_range: DateRa
     with recorder.session_factory() as session:
         listed_ranges = list_read_ranges(session, client.source, date_range, RunKind.BACKFILL)
     date_slices = split_date_range(date_range, client.slice_day_count, listed_ranges)
-    for date_slice in track_slices(recorder, date_slices):
-        listing = client.list_certified(date_slice)
-        recorder.report_rejected_rows(listing.rejected_rows)
-        recorder.store_records(listing.records, RunKind.BACKFILL)
+    for date_slice in track_progress(date_slices, "Reading lists", recorder.report_progress):
+        with recorder.track_slice(date_slice):
+            listing = client.list_certified(date_slice)
+            recorder.report_rejected_rows(listing.rejected_rows)
+            recorder.store_records(listing.records, RunKind.BACKFILL)
     with recorder.session_factory.begin() as session:
         analyze_tables(session)
 

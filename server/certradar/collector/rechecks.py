@@ -1,7 +1,7 @@
 """Recheck runs: old days read again for status changes and late records."""
 
+from certradar.collector.details import store_with_details
 from certradar.collector.run_state import claim_runs, create_recorder
-from certradar.collector.slices import store_with_details, track_slices
 from certradar.database.coverage import list_read_ranges, list_record_months
 from certradar.database.engine import SessionFactory
 from certradar.database.models import SyncRun
@@ -41,9 +41,10 @@ def _execute_plan(
     date_slices = split_date_range(plan.date_range, client.slice_day_count)
     recorder = create_recorder(session_factory, client.source, clock, plan)
     with recorder.track_state():
-        for date_slice in track_slices(recorder, date_slices):
+        for date_slice in date_slices:
             # What the first read of a day finds is history, which the app must not show as new.
             is_first_read = bool(list_uncovered_days(date_slice, read_ranges))
             kind = RunKind.BACKFILL if is_first_read else RunKind.RECHECK
-            store_with_details(recorder, client, client.list_certified(date_slice), kind)
+            with recorder.track_slice(date_slice):
+                store_with_details(recorder, client, client.list_certified(date_slice), kind)
     return recorder.load_run()

@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from certradar.collector.errors import describe_error, format_as_line
 from certradar.collector.progress import ProgressCallback, ignore_progress
@@ -14,12 +14,14 @@ from certradar.database.search.maintenance import flush_search_indexes
 from certradar.database.storage import store_records
 from certradar.database.sync_runs import create_collection_run, fail_abandoned_runs
 from certradar.domain.enums import RunKind, RunState, Source
-from certradar.domain.periods import Clock
+from certradar.domain.periods import Clock, DateRange
 from certradar.domain.records import SourceRecord, StoreCounts
 from certradar.domain.schedule import RunPlan
+from certradar.sources.errors import SourceFormatError
 from certradar.sources.results import RejectedRow
 
 MAX_REPORTED_ROW_COUNT = 100
+MAX_SLICE_ERROR_COUNT = 3
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +34,7 @@ class RunRecorder:
     clock: Clock
     run_id: int
     report_progress: ProgressCallback = ignore_progress
+    _slice_errors: list[SourceFormatError] = field(default_factory=list, init=False)
 
     @contextmanager
     def update_run(self) -> Iterator[SyncRun]:
@@ -51,10 +54,29 @@ class RunRecorder:
             yield
             with self.session_factory.begin() as session:
                 flush_search_indexes(session)
+            if self._slice_errors:
+                raise self._slice_errors[0]
         except (Exception, KeyboardInterrupt) as error:
             self._finish_run(RunState.FAILED, describe_error(error))
             raise
         self._finish_run(RunState.SUCCEEDED, None)
+
+    @contextmanager
+    def track_slice(self, date_slice: DateRange) -> Iterator[None]:
+        """Record `date_slice` as read after the block.
+
+        A malformed reply fails the run only at its end, because a day that the agency always
+        answers badly would otherwise block every later day.
+        """
+        try:
+            yield
+        except SourceFormatError as error:
+            self._slice_errors.append(error)
+            if len(self._slice_errors) == MAX_SLICE_ERROR_COUNT:
+                raise
+        if not self._slice_errors:
+            with self.update_run() as run:
+                run.read_through = date_slice.end
 
     def store_records(self, records: Sequence[SourceRecord], kind: RunKind) -> None:
         with self.session_factory.begin() as session:

@@ -1,8 +1,8 @@
 """Daily and hourly runs: what the agencies published recently."""
 
-from certradar.collector.progress import ProgressCallback, ignore_progress
+from certradar.collector.details import store_with_details
+from certradar.collector.progress import ProgressCallback, ignore_progress, track_progress
 from certradar.collector.run_state import RunRecorder, claim_runs, create_recorder
-from certradar.collector.slices import store_with_details, track_slices
 from certradar.database.engine import SessionFactory
 from certradar.database.models import SyncRun
 from certradar.database.recalls import store_recalls
@@ -61,8 +61,9 @@ def _execute_plan(
     date_slices = split_date_range(plan.date_range, client.slice_day_count)
     recorder = create_recorder(session_factory, client.source, clock, plan, report_progress)
     with recorder.track_state():
-        for date_slice in track_slices(recorder, date_slices):
-            store_with_details(recorder, client, client.list_registered(date_slice), plan.kind)
+        for date_slice in track_progress(date_slices, "Reading lists", report_progress):
+            with recorder.track_slice(date_slice):
+                store_with_details(recorder, client, client.list_registered(date_slice), plan.kind)
         if plan.kind is RunKind.DAILY and isinstance(client, KcClient):
             _collect_recalls(recorder, client)
     return recorder.load_run()

@@ -114,14 +114,9 @@ def list_upload_runs(session: Session) -> Sequence[SyncRun]:
     return session.scalars(statement.order_by(SyncRun.id)).all()
 
 
-def lock_unalerted_failure(session: Session) -> SyncRun | None:
-    """Return a daily run's failed last attempt that needs an alert, locked for the transaction."""
-    return session.scalar(
-        select(SyncRun)
-        .filter_by(
-            kind=RunKind.DAILY, state=RunState.FAILED, attempt=MAX_ATTEMPT_COUNT, alerted_at=None
-        )
-        .order_by(SyncRun.id)
-        .limit(1)
-        .with_for_update(skip_locked=True)
+def lock_unalerted_failures(session: Session) -> Sequence[SyncRun]:
+    """Lock the failed last attempts that need an alert. Rows already locked are skipped."""
+    statement = select(SyncRun).filter_by(
+        kind=RunKind.DAILY, state=RunState.FAILED, attempt=MAX_ATTEMPT_COUNT, alerted_at=None
     )
+    return session.scalars(statement.order_by(SyncRun.id).with_for_update(skip_locked=True)).all()

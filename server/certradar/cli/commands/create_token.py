@@ -5,8 +5,6 @@ from typing import Annotated
 
 import typer
 
-from certradar.api.settings import TokenSettings
-from certradar.api.tokens import create_admin_token
 from certradar.domain.periods import get_current_time
 
 MAX_LIFETIME_HOURS = 365 * 24
@@ -18,5 +16,8 @@ def create_token(
     ] = 1,
 ) -> None:
     """Print a bearer token for the /admin routes."""
+    from certradar.api.settings import TokenSettings
+    from certradar.api.tokens import create_admin_token
+
     secret = TokenSettings().admin_token_secret.get_secret_value()
     typer.echo(create_admin_token(secret, get_current_time(), timedelta(hours=hours)))

@@ -4,7 +4,6 @@ from typing import Annotated
 
 import typer
 
-from certradar.api.server import run_server
 from certradar.cli.database import connect_database
 
 
@@ -14,5 +13,7 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
 ) -> None:
     """Run the HTTP API."""
+    from certradar.api.server import run_server
+
     connect_database()
     run_server(host=host, port=port, worker_count=workers)

@@ -8,20 +8,21 @@ from certradar.collector.errors import CollectorError
 from certradar.collector.settings import MailSettings, SourceSettings
 from certradar.domain.enums import Source
 from certradar.domain.periods import get_current_time
-from certradar.worker.app import create_celery_app, run_worker
-from certradar.worker.settings import BrokerSettings
-from certradar.worker.tasks import TaskContext, register_tasks
 
 
 def start_worker() -> None:
     """Run the Celery worker, which collects, rechecks, imports uploads and sends alerts."""
-    app = create_celery_app(BrokerSettings())
+    from certradar.worker.app import create_celery_app, run_worker
+    from certradar.worker.settings import BrokerSettings
+    from certradar.worker.tasks import TaskContext, register_tasks
+
     context = TaskContext(
         session_factory=connect_database(),
         mail_settings=MailSettings(),
         client_factories=_create_client_factories(SourceSettings()),
         clock=get_current_time,
     )
+    app = create_celery_app(BrokerSettings())
     register_tasks(app, context)
     run_worker(app)
 

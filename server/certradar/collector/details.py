@@ -1,6 +1,6 @@
-"""Reads one date slice from an agency and stores it."""
+"""Completes listed records with their details, and stores them in batches."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 from more_itertools import chunked
 
@@ -9,21 +9,12 @@ from certradar.collector.run_state import RunRecorder
 from certradar.database.storage import load_stored_records
 from certradar.domain.details import needs_detail
 from certradar.domain.enums import RunKind
-from certradar.domain.periods import DateRange
 from certradar.domain.records import SourceRecord
 from certradar.sources.protocol import SourceClient
 from certradar.sources.results import FetchResult, RejectedRow
 
 # At one request a second, a failure discards less than two minutes of requests.
 DETAIL_BATCH_SIZE = 100
-
-
-def track_slices(recorder: RunRecorder, date_slices: Sequence[DateRange]) -> Iterator[DateRange]:
-    """Yield each slice, and record it as read once the caller's loop body has finished."""
-    for date_slice in track_progress(date_slices, "Reading lists", recorder.report_progress):
-        yield date_slice
-        with recorder.update_run() as run:
-            run.read_through = date_slice.end
 
 
 def store_with_details(
