@@ -15,6 +15,8 @@ from certradar.domain.ids import build_certification_id
 from dev.databases import DatabaseSetupError, create_temporary_database
 from tests.builders import NOW, TODAY, FakeClock, build_recall, build_record
 
+pytest_plugins = ["tests.collector_fixtures"]
+
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
 
