@@ -18,7 +18,7 @@ _RRA_PREFIX = r"(?:R|MSIP|KCC)-[A-Z]{1,3}-[A-Z0-9]{3}-"
 # The bulk file joins numbers with no separator, so a number also ends where the next one starts.
 _NUMBER_END = rf"(?={_KC_STEM}|{_RRA_PREFIX}|[^A-Z0-9]|$)"
 _KC_NUMBER = rf"{_KC_STEM}(?:[A-Z]?-\d{{1,2}})?[A-Z]{{0,3}}?{_NUMBER_END}"
-_RRA_NUMBER = rf"{_RRA_PREFIX}(?:(?!{_KC_STEM}|{_RRA_PREFIX})[A-Z0-9_-])+"
+_RRA_NUMBER = rf"{_RRA_PREFIX}(?:(?!{_KC_STEM}|{_RRA_PREFIX})[A-Z0-9_-]){{1,40}}"
 _CERT_NUMBER = regex.compile(f"{_KC_NUMBER}|{_RRA_NUMBER}")
 _DASH = regex.compile(r" *\p{Dash} *")
 

@@ -1,13 +1,16 @@
-"""Reading of the HTML tables that RRA uses for its pages and its Excel export."""
+"""Text of the HTML that RRA uses for its pages and its Excel export."""
 
 from lxml import etree
-
-_TEXT_AND_LINE_BREAKS = etree.XPath(".//text() | .//br", smart_strings=False)
 
 
 def get_element_text(element: etree._Element) -> str:
     """Return all text inside `element`, with a line break for each <br>."""
-    if len(element) == 0:
-        return element.text or ""
-    nodes = _TEXT_AND_LINE_BREAKS(element)
-    return "".join(node if isinstance(node, str) else "\n" for node in nodes)
+    text = element.text or ""
+    for child in element:
+        if child.tag == "br":
+            text += "\n"
+        # The tag of a comment is not a string.
+        elif isinstance(child.tag, str):
+            text += get_element_text(child)
+        text += child.tail or ""
+    return text

@@ -25,40 +25,29 @@ _ADVICE = "format the date column as yyyy-mm-dd and save the file again"
 def resolve_dates(locations_by_text: Mapping[str, str], today: date) -> dict[str, date]:
     """Parse a file's distinct date texts under the one order that fits all of them.
 
-    A text that is no date is left out. Raises `ImportFileError` when no order fits every date,
-    or when several fit and disagree.
+    A text that is no possible date is left out. Raises `ImportFileError` when no order fits
+    every date, or when several fit and disagree.
     """
-    readings = [_parse_dates(locations_by_text, order) for order in _PATTERNS_BY_ORDER]
-    valid_texts = [
-        {text for text, day in reading.items() if MIN_DATE <= day <= today} for reading in readings
-    ]
-    most_valid_texts = max(valid_texts, key=len)
-    best_readings = [
-        reading
-        for reading, texts in zip(readings, valid_texts, strict=True)
-        if texts == most_valid_texts
-    ]
+    readings = [_parse_dates(locations_by_text, order, today) for order in _PATTERNS_BY_ORDER]
+    best_reading = max(readings, key=len)
+    tied_readings = [reading for reading in readings if reading.keys() == best_reading.keys()]
     for text, location in locations_by_text.items():
-        if text in most_valid_texts:
-            _check_unambiguous(text, location, {reading[text] for reading in best_readings})
-        elif any(text in texts for texts in valid_texts):
-            raise ImportFileError(
-                f"the date {text!r} in {location} is in another order than the other dates; "
-                f"{_ADVICE}"
-            )
-    return best_readings[0]
+        subject = f"the date {text!r} in {location}"
+        if text not in best_reading and any(text in reading for reading in readings):
+            raise ImportFileError(f"{subject} is in another order than the other dates; {_ADVICE}")
+        days = sorted({str(reading[text]) for reading in tied_readings if text in reading})
+        if len(days) > 1:
+            raise ImportFileError(f"{subject} is ambiguous ({' or '.join(days)}); {_ADVICE}")
+    return best_reading
 
 
-def _check_unambiguous(text: str, location: str, days: set[date]) -> None:
-    if len(days) > 1:
-        alternatives = " or ".join(map(str, sorted(days)))
-        raise ImportFileError(
-            f"the date {text!r} in {location} is ambiguous ({alternatives}); {_ADVICE}"
-        )
-
-
-def _parse_dates(texts: Iterable[str], order: str) -> dict[str, date]:
-    return {text: day for text in texts if (day := _parse_date(text, order))}
+def _parse_dates(texts: Iterable[str], order: str, today: date) -> dict[str, date]:
+    # A reading in an impossible year is no evidence: "31/07/20" is not a day in 2031.
+    return {
+        text: day
+        for text in texts
+        if (day := _parse_date(text, order)) and MIN_DATE.year <= day.year <= today.year
+    }
 
 
 def _parse_date(text: str, order: str) -> date | None:
@@ -67,8 +56,10 @@ def _parse_date(text: str, order: str) -> date | None:
         return day
     if serial_match := _SERIAL_NUMBER.fullmatch(date_text):
         return _SERIAL_NUMBER_EPOCH + timedelta(days=int(serial_match[1]))
-    date_parts = " ".join(_DATE_PART.findall(date_text))
+    date_parts = _DATE_PART.findall(date_text)
+    if len(date_parts) != 3:
+        return None
     for pattern in (*_UNAMBIGUOUS_PATTERNS, *_PATTERNS_BY_ORDER[order]):
         with suppress(ValueError):
-            return date(*time.strptime(date_parts, pattern)[:3])
+            return date(*time.strptime(" ".join(date_parts), pattern)[:3])
     return None

@@ -2,7 +2,7 @@
 
 import csv
 from collections.abc import Iterator
-from itertools import chain, islice
+from itertools import islice
 from typing import TextIO
 
 from certradar.sources.errors import ImportFileError
@@ -15,12 +15,11 @@ from certradar.sources.files.formats import (
 _DELIMITERS = ",\t;|"
 
 
-def read_delimited_rows(file: TextIO) -> Iterator[tuple[str, list[str]]]:
-    """Yield the location and cells of each row, from the header on."""
-    first_lines = list(islice(file, MAX_HEADER_ROW_NUMBER))
-    header_index, delimiter, column_count = _find_header(first_lines)
+def read_delimited_rows(file: TextIO, leading_text: str) -> Iterator[tuple[str, list[str]]]:
+    """Yield the location and cells of each row, starting at the header in `leading_text`."""
+    header_index, delimiter, column_count = _find_header(leading_text)
     last_line = ""
-    lines = (last_line := line for line in chain(first_lines[header_index:], file))
+    lines = (last_line := line for line in islice(file, header_index, None))
     # Without `strict`, an unclosed quote would silently take the following rows as its value.
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     location = f"line {header_index + 1}"
@@ -39,8 +38,9 @@ def read_delimited_rows(file: TextIO) -> Iterator[tuple[str, list[str]]]:
         ) from error
 
 
-def _find_header(lines: list[str]) -> tuple[int, str, int]:
-    """Return the header's index in `lines`, its delimiter and its column count."""
+def _find_header(leading_text: str) -> tuple[int, str, int]:
+    """Return the header's line index, delimiter and column count."""
+    lines = leading_text.split("\n")[:MAX_HEADER_ROW_NUMBER]
     for line_index, line in enumerate(lines):
         for delimiter in _DELIMITERS:
             if header := match_header(line.replace('"', "").split(delimiter)):

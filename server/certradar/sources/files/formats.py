@@ -94,8 +94,6 @@ class Header:
 def match_header(cells: Sequence[str]) -> Header | None:
     """Return the header that `cells` form when they name most columns of a supported format."""
     column_names = [normalize_column_name(cell) for cell in cells]
-    while column_names and not column_names[-1]:
-        column_names.pop()
     headers = [Header(file_format, column_names) for file_format in _FORMATS]
     header = max(headers, key=lambda candidate: candidate.known_column_count)
     column_count = len(header.file_format.field_names_by_column)

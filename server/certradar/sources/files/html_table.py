@@ -1,6 +1,7 @@
 """Rows of an HTML table, read as a stream: RRA's export, or a spreadsheet saved as a web page."""
 
 from collections.abc import Iterator
+from contextlib import suppress
 from typing import TextIO
 
 from lxml import etree
@@ -36,6 +37,9 @@ def _read_row_elements(file: TextIO) -> Iterator[etree._Element]:
             elif event == "end":
                 yield element
                 _release_previous_rows(element)
+    # Closing frees the parser's copy of the whole text. It raises when there was no element.
+    with suppress(etree.XMLSyntaxError):
+        parser.close()
     if open_table_count:
         raise ImportFileError("the file is cut off: its table is not closed")
 
@@ -54,15 +58,11 @@ def _get_cells(
     for cell in row.iterchildren("td", "th"):
         while last_covered_rows.get(len(cells), 0) >= row_number:
             cells.append("")
-        first_index = len(cells)
+        column_index = len(cells)
         cells.append(get_element_text(cell))
-        cells += [""] * (min(_get_span(cell, "colspan"), _MAX_COLUMN_SPAN) - 1)
-        if (row_span := _get_span(cell, "rowspan")) > 1:
-            for column_index in range(first_index, len(cells)):
-                last_covered_rows[column_index] = row_number + row_span - 1
+        for attribute_name, value in cell.items():
+            if attribute_name == "colspan" and value.isdecimal():
+                cells += [""] * (min(int(value), _MAX_COLUMN_SPAN) - 1)
+            elif attribute_name == "rowspan" and value.isdecimal():
+                last_covered_rows[column_index] = row_number + int(value) - 1
     return cells
-
-
-def _get_span(cell: etree._Element, attribute_name: str) -> int:
-    value = cell.get(attribute_name, "")
-    return int(value) if value.isdecimal() else 1

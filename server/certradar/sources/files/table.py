@@ -24,7 +24,7 @@ from certradar.sources.rows import RawRow
 
 _CellRows = Iterator[tuple[str, list[str]]]
 
-_MARKUP_SAMPLE_LENGTH = 4096
+_LEADING_TEXT_LENGTH = 65_536
 _MARKUP_START = re.compile(r"\s*<(?:[!?]|html|head|meta|body|style|div|table)", re.IGNORECASE)
 
 
@@ -51,10 +51,11 @@ def open_table(path: Path) -> Iterator[Table]:
 
 
 def _read_cell_rows(file: TextIO) -> _CellRows:
-    is_markup = _MARKUP_START.match(file.read(_MARKUP_SAMPLE_LENGTH))
+    leading_text = file.read(_LEADING_TEXT_LENGTH)
     file.seek(0)
-    cell_rows = read_html_rows(file) if is_markup else read_delimited_rows(file)
-    return ((location, cells) for location, cells in cell_rows if any(map(str.strip, cells)))
+    is_markup = _MARKUP_START.match(leading_text)
+    cell_rows = read_html_rows(file) if is_markup else read_delimited_rows(file, leading_text)
+    return ((location, cells) for location, cells in cell_rows if not _is_blank(cells))
 
 
 def _read_header(cell_rows: _CellRows) -> Header:
@@ -75,7 +76,7 @@ def _read_data_rows(cell_rows: _CellRows, header: Header) -> Iterator[RawRow | R
         # Some programs write no separator before an empty last cell.
         if len(cells) == column_count - 1 and cells[-1].strip():
             cells.append("")
-        if len(cells) < column_count or any(map(str.strip, cells[column_count:])):
+        if len(cells) != column_count:
             yield RejectedRow(location, f"the row has {len(cells)} cells, expected {column_count}")
         else:
             yield RawRow(location, {name: cells[index] for name, index in column_indexes.items()})
@@ -87,11 +88,15 @@ def _join_continuation_rows(cell_rows: _CellRows, column_index: int) -> _CellRow
     if current_row is None:
         return
     for location, cells in cell_rows:
-        filled_indexes = [index for index, cell in enumerate(cells) if cell.strip()]
+        other_cells = cells[:column_index] + cells[column_index + 1 :]
         _, current_cells = current_row
-        if filled_indexes == [column_index] and column_index < len(current_cells):
+        if _is_blank(other_cells) and column_index < len(current_cells):
             current_cells[column_index] += f"\n{cells[column_index]}"
         else:
             yield current_row
             current_row = location, cells
     yield current_row
+
+
+def _is_blank(cells: list[str]) -> bool:
+    return not any(map(str.strip, cells))

@@ -14,7 +14,7 @@ from certradar.sources.replies import build_fetch_result, reject_rows_outside_ra
 from certradar.sources.results import FetchResult, RejectedRow
 from certradar.sources.rows import RawRow, build_record
 
-DOCUMENTED_ROW_LIMIT = 1000
+_DOCUMENTED_ROW_LIMIT = 1000
 
 _CERTIFICATION_FIELD_NAMES = {
     "certNum": "cert_number",
@@ -60,16 +60,16 @@ def parse_certification_list(
     list_name = f"list for {date_key} {day}"
     reply_name = f"KC {list_name}"
     rows, malformed_rows = _parse_rows(body, list_name, _CERTIFICATION_FIELD_NAMES)
-    if len(rows) + len(malformed_rows) == DOCUMENTED_ROW_LIMIT:
-        raise SourceFormatError(
-            f"{reply_name} may be truncated: it has exactly {DOCUMENTED_ROW_LIMIT:,} rows, "
-            "the documented limit"
-        )
     rows, unrequested_rows = reject_rows_outside_range(
         rows, _CERTIFICATION_FIELD_NAMES[date_key], DateRange(day, day), reply_name
     )
     items = [build_record(row, Source.KC, RecordOrigin.LIST, today) for row in rows]
-    return build_fetch_result([*items, *malformed_rows, *unrequested_rows], reply_name)
+    result = build_fetch_result([*items, *malformed_rows, *unrequested_rows], reply_name)
+    # The API has no paging, so an error here would fail every retry and block all later days.
+    if result.row_count == _DOCUMENTED_ROW_LIMIT:
+        cause = f"may be truncated: exactly {_DOCUMENTED_ROW_LIMIT:,} rows, the documented limit"
+        result.rejected_rows.insert(0, RejectedRow(list_name, cause))
+    return result
 
 
 def parse_certification_detail(

@@ -50,7 +50,7 @@ class RraClient:
         )
 
     def list_certified(self, date_range: DateRange) -> FetchResult[SourceRecord]:
-        """Read the CSV list or, when its row count is not the HTML list's total, the HTML list."""
+        """Read the CSV list, and the whole HTML list too when their row counts differ."""
         body = self._transport.fetch_body(
             "POST", "csv_down.do", _build_search_fields(date_range), self._list_timeout_seconds
         )
@@ -59,7 +59,13 @@ class RraClient:
         if csv_result.row_count == first_page.total_count:
             return csv_result
         rows = self._fetch_all_list_rows(date_range, first_page)
-        return build_fetch_result(map(self._fetch_linked_detail, rows), "RRA HTML list")
+        result = build_fetch_result(map(self._fetch_linked_detail, rows), "RRA HTML list")
+        # Either list may be the incomplete one.
+        html_numbers = {record.cert_number for record in result.records}
+        result.records.extend(
+            record for record in csv_result.records if record.cert_number not in html_numbers
+        )
+        return result
 
     def list_registered(self, date_range: DateRange) -> FetchResult[SourceRecord]:
         """RRA publishes no registration date, so this lists by certification date."""

@@ -1,5 +1,6 @@
 """Parser for RRA's unpaged list, which is comma-separated but never quotes a value."""
 
+import re
 from datetime import date
 
 from certradar.domain.enums import RecordOrigin, Source
@@ -15,6 +16,7 @@ from certradar.sources.text import normalize_column_name, unescape_entities
 _HEADER = "번호,상호,기자재명칭,모델명,제조국가,인증 연월일,인증 상태,인증번호"
 _TEXT_FIELD_NAMES = ("company_name", "product_name", "model_name", "country_name")
 _CELL_COUNT = 8
+_ROW_END = re.compile(r"\d{4}-\d\d-\d\d *,[^,]*,[^,]+$")
 _CUT_TEXT_SUFFIX = "..."
 
 
@@ -44,8 +46,7 @@ def _read_data_lines(body: bytes, reply_name: str) -> list[str]:
         raise SourceFormatError(
             f"RRA CSV header mismatch: expected {_HEADER!r}, got {header.strip()[:200]!r}"
         )
-    unterminated_line = lines[-1].strip() if lines else ""
-    if unterminated_line and len(unterminated_line.split(",")) < _CELL_COUNT:
+    if lines and lines[-1].strip() and not _ROW_END.search(lines[-1]):
         raise SourceFormatError(f"{reply_name} is truncated: it ends inside a row")
     return [line for line in lines if line.strip()]
 
