@@ -8,8 +8,7 @@ from fastapi import APIRouter
 
 from certradar.api.context import Context
 from certradar.api.lookups import ID_LIST_QUERY, NOT_FOUND_RESPONSES, PathId, get_row_or_404
-from certradar.api.schemas.certifications import CertificationPage
-from certradar.api.schemas.common import ParameterText
+from certradar.api.schemas.common import DEFAULT_PAGE_SIZE, ParameterText
 from certradar.api.schemas.companies import (
     CompanyAnalysis,
     CompanyPage,
@@ -17,6 +16,7 @@ from certradar.api.schemas.companies import (
     ManufacturerCount,
     MonthlyCount,
 )
+from certradar.api.schemas.search import CompanyCursorText
 from certradar.database.companies import (
     list_companies_by_id,
     list_top_manufacturers,
@@ -24,6 +24,8 @@ from certradar.database.companies import (
     load_monthly_counts,
 )
 from certradar.database.models import Company
+from certradar.database.search.companies import search_companies
+from certradar.database.search.pages import list_company_records
 from certradar.domain.enums import CompanyScope, Source
 from certradar.domain.months import MONTHS_PER_YEAR, list_last_months, list_months
 from certradar.domain.shares import build_slices
@@ -38,13 +40,13 @@ def list_companies(
     context: Context,
     ids: Annotated[list[ParameterText] | None, ID_LIST_QUERY] = None,
     q: ParameterText = "",
-    cursor: ParameterText | None = None,
+    cursor: CompanyCursorText | None = None,
 ) -> CompanyPage:
     """Look companies up by `id`, or else list those that match `q`, largest first."""
     with context.session_factory() as session:
         if ids is not None:
             return CompanyPage(items=list_companies_by_id(session, ids), next_cursor=None)
-        raise NotImplementedError
+        return CompanyPage.model_validate(search_companies(session, q, DEFAULT_PAGE_SIZE, cursor))
 
 
 @router.get("/companies/{id}", responses=NOT_FOUND_RESPONSES)
@@ -68,7 +70,7 @@ def get_company(context: Context, company_id: PathId) -> CompanyAnalysis:
             top_manufacturers=[
                 ManufacturerCount(name=name, count=count) for name, count in manufacturers
             ],
-            records=CertificationPage(items=[], next_cursor=None),
+            records=list_company_records(session, company_id, DEFAULT_PAGE_SIZE),
         )
 
 

@@ -1,20 +1,31 @@
 """Search parameters and replies."""
 
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 
 from certradar.api.schemas.certifications import CertificationItem, CertificationPage
 from certradar.api.schemas.common import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, ApiModel, ParameterText
 from certradar.api.schemas.companies import CompanyItem
 from certradar.api.schemas.recalls import RecallItem
+from certradar.domain.count_deltas import UNKNOWN_COUNTRY
 from certradar.domain.enums import Category, Source, Status
-from certradar.domain.periods import Period
+from certradar.domain.periods import DateRange, Period, get_period_range
+from certradar.domain.search.cursors import CompanyCursor, RecordCursor
+from certradar.domain.search.filters import SearchFilters
+from certradar.domain.search.tiers import SearchSort
 
 MAX_BATCH_SIZE = 20
 
 CountryKey = Annotated[str, StringConstraints(pattern=r"^([A-Z]{2}|unknown)$")]
+# Text that does not decode raises ValueError, which becomes a 422 reply that names the parameter.
+RecordCursorText = Annotated[
+    ParameterText, AfterValidator(lambda text: RecordCursor.decode(text).encode())
+]
+CompanyCursorText = Annotated[
+    ParameterText, AfterValidator(lambda text: CompanyCursor.decode(text).encode())
+]
 
 
 class SearchCriteria(ApiModel):
@@ -31,10 +42,27 @@ class SearchCriteria(ApiModel):
         default=None, description="Keeps the records whose `discoveredAt` is later."
     )
 
+    def build_filters(self, today: date) -> SearchFilters:
+        period_range = get_period_range(self.period, today)
+        return SearchFilters(
+            source=self.source,
+            categories=tuple(dict.fromkeys(self.category)),
+            country_codes=tuple(
+                None if key == UNKNOWN_COUNTRY else key for key in dict.fromkeys(self.country)
+            ),
+            status=self.status,
+            company_id=self.company_id,
+            date_range=DateRange(
+                max(period_range.start, self.date_from or date.min),
+                min(period_range.end, self.date_to or date.max),
+            ),
+            discovered_after=self.collected_after,
+        )
+
 
 class SearchParameters(SearchCriteria):
-    sort: Literal["newest", "relevance"] = "newest"
-    cursor: ParameterText | None = None
+    sort: SearchSort = "newest"
+    cursor: RecordCursorText | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 

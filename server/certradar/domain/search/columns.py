@@ -1,5 +1,6 @@
 """The values of the search columns, computed when a record or a company is stored."""
 
+from certradar.domain.companies import normalize_company_name
 from certradar.domain.enums import Category, Status
 from certradar.domain.records import SourceRecord
 from certradar.domain.search.hangul import get_initials
@@ -45,18 +46,28 @@ def build_search_columns(
 def build_search_text(record: SourceRecord) -> str:
     r"""Return `product \t derived model \t … \t model \n company \n manufacturer \n number`.
 
-    No query holds a separator, so no match spans two fields, and a pattern that includes one is
-    anchored: `\tsm` is a model that starts with SM, `\nlg` a name that starts with LG.
+    Typed text holds no separator, so no match spans two fields, and a pattern that includes one is
+    anchored: `\tsm` is a model that starts with SM, and `\napple\n` the company Apple.
     """
-    models = [record.product_name, *record.derived_models, record.model_name]
+    values = [record.product_name, *record.derived_models, record.model_name]
     fields = [
-        MODEL_SEPARATOR.join(normalize_text(value or "") for value in models),
-        normalize_text(record.company_name or ""),
-        normalize_text(record.manufacturer or ""),
+        MODEL_SEPARATOR.join(normalize_text(value or "") for value in values),
+        *_list_name_forms(record.company_name, record.manufacturer),
         # The space keeps the start of a number from matching as the start of a name.
         " " + normalize_text(record.cert_number),
     ]
     return FIELD_SEPARATOR.join(fields)
+
+
+def _list_name_forms(*names: str | None) -> list[str]:
+    """Return each name as written and without its legal form, which brand aliases refer to."""
+    forms = [
+        form
+        for name in names
+        if name
+        for form in (normalize_text(name), normalize_company_name(name))
+    ]
+    return list(dict.fromkeys(forms))
 
 
 def build_company_search_columns(name: str, normalized_name: str) -> dict[str, object]:

@@ -28,6 +28,13 @@ class Completion:
 
 
 @dataclass(frozen=True, slots=True)
+class ModelIn:
+    """The model, or a derived model, is one of `models`, which all start with the first."""
+
+    models: tuple[str, ...]
+
+
+@dataclass(frozen=True, slots=True)
 class InCategory:
     category: Category
 
@@ -42,14 +49,19 @@ class AnyOf:
     conditions: tuple["Condition", ...]
 
 
-Condition = Substring | ProductSubstring | Completion | InCategory | AllOf | AnyOf
+@dataclass(frozen=True, slots=True)
+class Not:
+    condition: "Condition"
 
 
-def match_all(*conditions: Condition) -> Condition:
+Condition = Substring | ProductSubstring | Completion | ModelIn | InCategory | AllOf | AnyOf | Not
+
+
+def require_all(*conditions: Condition) -> Condition:
     distinct_conditions = tuple(dict.fromkeys(conditions))
     return conditions[0] if len(distinct_conditions) == 1 else AllOf(distinct_conditions)
 
 
-def match_any(*conditions: Condition) -> Condition:
+def require_any(*conditions: Condition) -> Condition:
     distinct_conditions = tuple(dict.fromkeys(conditions))
     return conditions[0] if len(distinct_conditions) == 1 else AnyOf(distinct_conditions)

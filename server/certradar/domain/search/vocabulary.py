@@ -15,8 +15,8 @@ from certradar.domain.search.conditions import (
     InCategory,
     ProductSubstring,
     Substring,
-    match_all,
-    match_any,
+    require_all,
+    require_any,
 )
 from certradar.domain.search.tokens import MODEL_SEPARATOR
 from certradar.domain.text import normalize_text
@@ -78,7 +78,7 @@ def _index_entries(entries: list[_Entry]) -> Vocabulary:
 
 
 def _expand_brand(brand: Brand) -> Expansion:
-    return Expansion(brand.main_company_name, match_any(*map(Substring, brand.list_patterns())))
+    return Expansion(brand.main_company_name, require_any(*map(Substring, brand.list_patterns())))
 
 
 def _list_brand_entries() -> list[_Entry]:
@@ -95,7 +95,7 @@ def _list_line_entries(synonyms: _Synonyms) -> Iterator[_Entry]:
             for prefix in line.model_prefixes
         ]
         for subset in [*models, *map(synonyms.expand_category, line.categories)]:
-            condition = match_all(brand.condition, subset.condition)
+            condition = require_all(brand.condition, subset.condition)
             yield line.names, Expansion(f"{brand.term} {subset.term}", condition)
 
 

@@ -1,0 +1,55 @@
+"""Searches companies by name, alias or initial consonants."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import select, tuple_
+from sqlalchemy.orm import Session
+
+from certradar.database.models import Company
+from certradar.database.search.conditions import match_condition, match_tokens
+from certradar.domain.search.conditions import Condition
+from certradar.domain.search.cursors import CompanyCursor
+from certradar.domain.search.query import choose_query
+from certradar.domain.search.token_query import build_token_query
+from certradar.domain.search.vocabulary import load_company_vocabulary
+from certradar.domain.text import normalize_text
+
+
+@dataclass(frozen=True, slots=True)
+class CompanyMatches:
+    items: Sequence[Company] = ()
+    next_cursor: str | None = None
+
+
+def search_companies(
+    session: Session, text: str, limit: int, cursor: str | None = None
+) -> CompanyMatches:
+    """Return a page of the companies that match `text`, largest first. Blank `text` lists all."""
+    if text.strip() and not normalize_text(text):
+        return CompanyMatches()
+    query = choose_query(
+        text,
+        load_company_vocabulary(),
+        has_match=lambda condition: bool(_list_companies(session, condition, 1)),
+    )
+    after = CompanyCursor.decode(cursor) if cursor else None
+    companies = _list_companies(session, query.condition, limit + 1, after)
+    if len(companies) <= limit:
+        return CompanyMatches(companies)
+    last = companies[limit - 1]
+    return CompanyMatches(companies[:limit], CompanyCursor(last.total_count, last.id).encode())
+
+
+def _list_companies(
+    session: Session, condition: Condition, limit: int, after: CompanyCursor | None = None
+) -> Sequence[Company]:
+    statement = select(Company).where(match_condition(Company.search_text, condition))
+    if token_query := build_token_query(condition):
+        statement = statement.where(match_tokens(Company.search_tokens, token_query))
+    if after:
+        statement = statement.where(
+            tuple_(Company.total_count, Company.id) < (after.total_count, after.id)
+        )
+    statement = statement.order_by(Company.total_count.desc(), Company.id.desc()).limit(limit)
+    return session.scalars(statement).all()

@@ -1,0 +1,84 @@
+"""Searches and counts records by typed text and filters."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from sqlalchemy.orm import Session
+
+from certradar.database.models import Certification, Recall
+from certradar.database.recalls import list_recalls
+from certradar.database.search.finder import RecordFinder
+from certradar.database.search.numbers import find_number_matches
+from certradar.database.search.pages import RecordPage, load_page
+from certradar.domain.cert_numbers import get_number_family
+from certradar.domain.search.conditions import Condition, ModelIn
+from certradar.domain.search.cursors import RecordCursor
+from certradar.domain.search.filters import SearchFilters
+from certradar.domain.search.hangul import switch_keyboard_layout
+from certradar.domain.search.numbers import extract_numbers, list_model_prefixes
+from certradar.domain.search.query import choose_query, is_too_short, parse_query
+from certradar.domain.search.tiers import SearchSort, list_tiers
+from certradar.domain.search.vocabulary import load_record_vocabulary
+
+MAX_SIMILAR_COUNT = 10
+
+
+class RecordSearch:
+    """One text and its filters, read the same way for every page and for the count."""
+
+    def __init__(self, session: Session, text: str, filters: SearchFilters) -> None:
+        self._session = session
+        self._text = text
+        self._finder = RecordFinder(session)
+        self._numbers = find_number_matches(session, text)
+        exact_ids = tuple(record.id for record in self._numbers.exact)
+        self._filters = replace(filters, excluded_ids=exact_ids)
+        # The filters do not decide whether a syllable is complete: 전지 must not find 전진 today.
+        self.query = choose_query(
+            text,
+            load_record_vocabulary(),
+            has_match=lambda condition: self._has_match(condition, SearchFilters()),
+        )
+        self.cert_number = next(iter(extract_numbers(text)), None)
+
+    def load_page(self, sort: SearchSort, limit: int, cursor: str | None) -> RecordPage:
+        return load_page(
+            self._finder,
+            list_tiers(self.query, sort),
+            self._filters,
+            limit=limit,
+            exact_matches=self._numbers.exact,
+            cursor=RecordCursor.decode(cursor) if cursor else None,
+        )
+
+    def count_records(self, limit: int) -> int:
+        """Return the number of records on all pages together, or `limit` if there are more."""
+        other_count = self._finder.count_records(self.query.condition, self._filters, limit)
+        return min(len(self._numbers.exact) + other_count, limit)
+
+    def list_similar_records(self) -> Sequence[Certification]:
+        """Return the look-alikes of a number, or else the models that a retail code starts with."""
+        if self._numbers.look_alikes:
+            return self._numbers.look_alikes[:MAX_SIMILAR_COUNT]
+        if models := list_model_prefixes(self._text):
+            return self._finder.list_records(
+                ModelIn(tuple(models)), SearchFilters(), MAX_SIMILAR_COUNT
+            )
+        return []
+
+    def suggest_query(self) -> str | None:
+        """Return the text under the other keyboard layout, if a search for it finds a record."""
+        text = switch_keyboard_layout(self._text)
+        if text is None or is_too_short(text):
+            return None
+        condition = parse_query(text, load_record_vocabulary()).condition
+        return text if self._has_match(condition, self._filters) else None
+
+    def list_unlinked_recalls(self) -> Sequence[Recall]:
+        """Return the recalls of a typed number that has no record to show them on."""
+        if self.cert_number is None or self._numbers.exact:
+            return []
+        return list_recalls(self._session, self.cert_number, get_number_family(self.cert_number))
+
+    def _has_match(self, condition: Condition, filters: SearchFilters) -> bool:
+        return self._finder.count_records(condition, filters, limit=1) > 0

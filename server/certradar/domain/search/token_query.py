@@ -1,0 +1,79 @@
+"""Turns a condition into the tsquery that finds its candidates in the token index.
+
+Every match is a candidate. A candidate may hold the right tokens in the wrong order, so the SQL
+checks the condition again.
+"""
+
+from collections.abc import Iterable
+
+from certradar.domain.search.conditions import (
+    AllOf,
+    AnyOf,
+    Completion,
+    Condition,
+    InCategory,
+    ModelIn,
+    Not,
+    ProductSubstring,
+    Substring,
+)
+from certradar.domain.search.tokens import (
+    MODEL_SEPARATOR,
+    PRODUCT_PREFIX,
+    TRIGRAM_ALPHABET,
+    build_tag,
+    list_ngrams,
+    list_unigrams,
+    quote_tokens,
+)
+
+# The time to start an index scan grows with the square of its token count.
+MAX_INDEXED_WORD_COUNT = 8
+
+# None stands for every record: no token selects those that hold one Latin letter or digit.
+TokenQuery = str | None
+
+
+def build_token_query(condition: Condition) -> TokenQuery:
+    match condition:
+        case Substring(text):
+            return _build_substring_query(text)
+        case ProductSubstring(text):
+            return _build_substring_query(text, PRODUCT_PREFIX)
+        case Completion(text, next_characters):
+            endings = (text[-1:] + character for character in next_characters)
+            return intersect_queries([_build_substring_query(text), build_any_token_query(endings)])
+        case ModelIn(models):
+            return _build_substring_query(MODEL_SEPARATOR + models[0])
+        case InCategory(category):
+            return build_any_token_query([build_tag(category)])
+        case AllOf(conditions):
+            return intersect_queries(map(build_token_query, conditions[:MAX_INDEXED_WORD_COUNT]))
+        case AnyOf(conditions):
+            return _unite_queries([build_token_query(condition) for condition in conditions])
+        case Not():
+            return None
+
+
+def build_any_token_query(tokens: Iterable[str]) -> str:
+    return f"({quote_tokens(tokens, '|')})"
+
+
+def intersect_queries(queries: Iterable[TokenQuery]) -> TokenQuery:
+    return "&".join(filter(None, queries)) or None
+
+
+def _unite_queries(queries: list[TokenQuery]) -> TokenQuery:
+    return None if None in queries else f"({'|'.join(filter(None, queries))})"
+
+
+def _build_substring_query(text: str, prefix: str = "") -> TokenQuery:
+    if len(text) < 2:
+        return build_any_token_query([text]) if list_unigrams(text) else None
+    ngrams = list_ngrams(text)
+    if not list_unigrams(text[-2:]):
+        # In a record, the last pair of `text` may start a trigram with any next character.
+        pair = ngrams.pop()
+        if not ngrams:
+            return build_any_token_query(prefix + pair + end for end in ["", *TRIGRAM_ALPHABET])
+    return quote_tokens((prefix + ngram for ngram in ngrams), "&")

@@ -1,0 +1,64 @@
+"""Splits typed text into words, and adds what each word means."""
+
+import unicodedata
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from certradar.domain.search.conditions import Condition, Substring, require_all, require_any
+from certradar.domain.search.vocabulary import Vocabulary
+from certradar.domain.text import normalize_text
+
+# A longer text is a pasted label, whose words would each add conditions to a search.
+MAX_EXPANDED_WORD_COUNT = 8
+
+
+@dataclass(frozen=True, slots=True)
+class ExpandedWords:
+    condition: Condition
+    added_terms: tuple[str, ...]
+
+
+def split_words(text: str) -> list[str]:
+    """Return the normalized words of `text`. Joined, they equal `normalize_text(text)`."""
+    return list(filter(None, map(normalize_text, unicodedata.normalize("NFKC", text).split())))
+
+
+def expand_words(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:
+    """Require every word, as typed or by its meaning in `vocabulary`."""
+    if len(words) > MAX_EXPANDED_WORD_COUNT:
+        return ExpandedWords(require_all(*map(Substring, words)), ())
+    phrases = [_expand_phrase(phrase, vocabulary) for phrase in _group_phrases(words, vocabulary)]
+    return ExpandedWords(
+        require_all(*(phrase.condition for phrase in phrases)),
+        tuple(dict.fromkeys(term for phrase in phrases for term in phrase.added_terms)),
+    )
+
+
+def _group_phrases(words: Sequence[str], vocabulary: Vocabulary) -> Iterator[Sequence[str]]:
+    """Yield the longest runs of words that form one name (헤어 드라이어), and other words alone."""
+    while words:
+        lengths = range(len(words), 1, -1)
+        length = next((length for length in lengths if "".join(words[:length]) in vocabulary), 1)
+        yield words[:length]
+        words = words[length:]
+
+
+def _expand_phrase(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:
+    text = "".join(words)
+    as_typed = require_all(*map(Substring, words))
+    if expansions := vocabulary.get(text):
+        return ExpandedWords(
+            require_any(as_typed, *(expansion.condition for expansion in expansions)),
+            # A term that contains the text is no news to the user.
+            tuple(item.term for item in expansions if text not in normalize_text(item.term)),
+        )
+    if names := _split_compound(text, vocabulary):
+        compound = expand_words(names, vocabulary)
+        return ExpandedWords(require_any(as_typed, compound.condition), compound.added_terms)
+    return ExpandedWords(as_typed, ())
+
+
+def _split_compound(text: str, vocabulary: Vocabulary) -> tuple[str, str] | None:
+    """Split two names that were typed without a space, as in 삼성노트북."""
+    pairs = ((text[:index], text[index:]) for index in range(len(text) - 1, 0, -1))
+    return next((pair for pair in pairs if all(name in vocabulary for name in pair)), None)
