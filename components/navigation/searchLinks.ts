@@ -33,7 +33,8 @@ export function openResults(
   router.navigate({
     pathname: '/results',
     params: {
-      filters: JSON.stringify(createFilters(filters)),
+      // The router decodes a parameter twice, which would corrupt a `%` in a company's name.
+      filters: JSON.stringify(createFilters(filters)).replaceAll('%', '\\u0025'),
       ...(isFieldFocused && { focus: 'field' }),
     },
   });

@@ -70,7 +70,6 @@ export const searchMessages: Messages['search'] = {
       manufacturer: 'Manufacturer',
       certNumber: 'Number',
     },
-    refreshFailed: 'Could not refresh. Showing earlier results.',
     exactNumber: 'Exact number',
     outsideFilters: 'An exact number is shown even outside your filters',
   },

@@ -61,7 +61,6 @@ export const searchMessages = {
         ? `등록 명칭 ${terms} 외 ${otherCount}개도 함께 찾았어요`
         : `등록 명칭 ${terms}도 함께 찾았어요`,
     matchedFields: { derivedModel: '파생 모델', manufacturer: '제조사', certNumber: '인증번호' },
-    refreshFailed: '새로 불러오지 못해 이전 결과를 보여드려요',
     exactNumber: '번호 일치',
     outsideFilters: '필터와 맞지 않아도 번호가 같은 기록은 보여드려요',
   },

@@ -1,3 +1,5 @@
+import { createFilters } from '@/domain/search/filters';
+
 export function buildSearchPage(overrides = {}) {
   return {
     items: [],
@@ -16,4 +18,8 @@ export function buildSearchPage(overrides = {}) {
 
 export function buildSearchCount(overrides = {}) {
   return { count: 0, isCapped: false, ...overrides };
+}
+
+export function buildSearch(query, filters = {}) {
+  return { query, filters: createFilters(filters) };
 }

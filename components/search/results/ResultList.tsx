@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import { type ReactElement, useMemo } from 'react';
 
+import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { RecordList } from '@/components/records/RecordList';
 import type { RecordRowOptions } from '@/components/records/RecordRow';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
@@ -9,6 +10,7 @@ import { useSearchActions } from '@/contexts/SearchContext';
 import { explainExactNumber, explainMatch } from '@/domain/search/matches';
 import { isNewRecord } from '@/domain/search/savedSearch';
 import { getSearchId } from '@/domain/search/search';
+import { loadNextPage } from '@/hooks/loadNextPage';
 import type { ResultPage, SearchResults } from '@/hooks/useSearchResults';
 import type { CertificationItem, SearchCount } from '@/integrations/api/generated';
 import type { Messages } from '@/locales/ko';
@@ -57,11 +59,6 @@ export function ResultList({
     [firstPage, messages],
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      void query.fetchNextPage();
-  }
-
   const header = (
     <>
       <MatchingCompanies page={firstPage} />
@@ -71,13 +68,7 @@ export function ResultList({
       />
       <ResultNotices page={firstPage} />
       {previousVisitAt !== null && <NewRecordsBanner previousVisitAt={previousVisitAt} />}
-      {query.isRefetchError && (
-        <ResultBanner
-          icon="cloud-offline"
-          title={messages.search.results.refreshFailed}
-          action={{ label: messages.common.retry, onPress: onRefresh }}
-        />
-      )}
+      <RefetchErrorBanner query={query} />
     </>
   );
   return (
@@ -90,7 +81,7 @@ export function ResultList({
       header={header}
       footer={<PagedListFooter query={query} />}
       scrollResetKey={getSearchId(firstPage.search) + firstPage.sort}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onOpenRecord={recordSearch}
       onRefresh={onRefresh}
     />
