@@ -8,12 +8,14 @@ export const CHART_SIZES = {
   axisLabelWidth: 96,
   lineWidth: 2.5,
   donutDiameter: 140,
+  largeDonutDiameter: 176,
   rankWidth: 22,
-  /** The narrowest window, at the default text size, that fits two legend columns. */
-  minTwoColumnWidth: 360,
 } as const;
 
 export const CHART_OPACITIES = { dimmed: 0.4, area: 0.24 } as const;
+
+/** Slices in rank order. Beyond the palette, its colours repeat at half opacity. */
+export const DONUT_COLORS = [...SLICE_COLORS, ...SLICE_COLORS.map((color) => `${color}80`)];
 
 /** The two companies in a comparison. Blue and teal are reserved for the sources. */
 export const COMPARISON_COLORS = { first: SLICE_COLORS[2], second: SLICE_COLORS[3] } as const;

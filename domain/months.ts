@@ -15,3 +15,7 @@ export function getMonthRange(month: string): DateRange {
   const lastDay = new Date(Date.UTC(Number(getYear(month)), getMonthNumber(month), 0));
   return { from: `${month}-01`, to: `${month}-${lastDay.getUTCDate()}` };
 }
+
+export function containsMonthStart({ from, to }: DateRange): boolean {
+  return from <= `${to.slice(0, 7)}-01`;
+}

@@ -1,8 +1,11 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
 import type { SelectedStatistics, StatisticsSelection } from '@/domain/statistics';
+
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+
+const QUERY_KEY = ['statistics'];
 
 /** Keeps the previous selection's figures while the next load, so that the charts can animate. */
 export function useStatistics({
@@ -10,15 +13,14 @@ export function useStatistics({
   period,
 }: StatisticsSelection): UseQueryResult<SelectedStatistics> {
   const apiClient = useApiClient();
+  useRefetchOnFocus(QUERY_KEY);
   return useQuery({
-    queryKey: ['statistics', source, period],
+    queryKey: [...QUERY_KEY, source, period],
     queryFn: async ({ signal }) => ({
       ...(await apiClient.getStats({ source, period }, signal)),
       source,
       period,
     }),
     placeholderData: keepPreviousData,
-    // A tab stays mounted; resubscribing on return is what refreshes stale figures.
-    subscribed: useIsFocused(),
   });
 }

@@ -17,7 +17,7 @@ type Props = { other: LegendEntry; members: readonly LegendEntry[]; columnCount:
 export function OtherMembers({ other, members, columnCount }: Props): ReactElement {
   const { charts } = useMessages();
   return (
-    <View testID="other-members" style={styles.panel}>
+    <View style={styles.panel}>
       <Divider />
       <View style={styles.heading}>
         <Text variant="small" style={styles.title}>

@@ -13,7 +13,8 @@ import { joinPhrases } from '@/domain/phrases';
 import type { SearchFilters } from '@/domain/search/filters';
 import { getSplitTotal, sumSplits, type SourceSplit } from '@/domain/sourceSplit';
 
-type Bucket = SourceSplit & Pick<SearchFilters, 'dateRange'> & { label: string; axisLabel: string };
+type Bucket = SourceSplit &
+  Pick<SearchFilters, 'dateRange'> & { label: string; axisLabel: string | null };
 
 type Props = {
   title: string;

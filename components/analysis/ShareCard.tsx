@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DonutChart } from '@/components/charts/DonutChart';
 import { useChartSelection } from '@/components/charts/useChartSelection';
@@ -10,6 +10,7 @@ import { useMessages } from '@/contexts/LanguageContext';
 import { formatPercent } from '@/domain/numberFormat';
 import { joinPhrases } from '@/domain/phrases';
 import { OTHER_KEY } from '@/domain/shares';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { DonutReadout } from './DonutReadout';
 import { LegendGrid } from './LegendGrid';
@@ -29,13 +30,12 @@ type Props = {
 /** A donut with its legend, which is beside it when short and otherwise below it. */
 export function ShareCard({ testID, title, entries, otherMembers }: Props): ReactElement {
   const { charts } = useMessages();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useIsCompactLayout() ? 1 : 2;
   const { selectedItem, ...selection } = useChartSelection(entries, 'key');
   const [isExpanded, setIsExpanded] = useState(false);
   // "Other" has nothing to expand to when it holds only the category of that name.
   const isExpandable = otherMembers.some(({ key }) => key !== OTHER_KEY);
   const other = entries.find(({ key }) => isExpandable && key === OTHER_KEY);
-  const columnCount = width / fontScale < CHART_SIZES.minTwoColumnWidth ? 1 : 2;
   const isLegendBeside = columnCount === 2 && entries.length <= MAX_ROWS_BESIDE_DONUT;
   const shareTexts = entries.map(({ label, share }) => `${label} ${formatPercent(share)}`);
 
@@ -51,6 +51,7 @@ export function ShareCard({ testID, title, entries, otherMembers }: Props): Reac
           {...selection}
           testID={`${testID}-chart`}
           accessibilityLabel={joinPhrases([charts.chartName(title), ...shareTexts])}
+          diameter={isLegendBeside ? CHART_SIZES.donutDiameter : CHART_SIZES.largeDonutDiameter}
           slices={entries}
           onTap={openSlice}
         >

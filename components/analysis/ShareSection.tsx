@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { openResults } from '@/components/navigation/searchLinks';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { SLICE_COLORS } from '@/constants/colors';
+import { DONUT_COLORS } from '@/constants/charts';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
 import { useColors } from '@/contexts/ThemeContext';
 import type { SearchFilters } from '@/domain/search/filters';
@@ -37,9 +37,7 @@ export function ShareSection({ scope, slices, filters }: Props): ReactElement {
   }
 
   const entries = slices.map((slice, index) =>
-    slice.key === OTHER_KEY
-      ? createEntry(slice)
-      : createEntry(slice, SLICE_COLORS[index % SLICE_COLORS.length]),
+    slice.key === OTHER_KEY ? createEntry(slice) : createEntry(slice, DONUT_COLORS[index]),
   );
   const otherMembers = slices
     .flatMap(({ members }) => members)

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import { CHART_SIZES } from '@/constants/charts';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useColors } from '@/contexts/ThemeContext';
@@ -12,12 +11,9 @@ import { AnimatedPath } from './AnimatedPath';
 import { ChartTouchArea } from './ChartTouchArea';
 import type { ChartSelection } from './useChartSelection';
 
-const DIAMETER = CHART_SIZES.donutDiameter;
-const RADIUS = DIAMETER / 2;
-const EMPTY_ARC = { startTurn: 1, endTurn: 1, radius: RADIUS };
-
 type Props = ChartSelection & {
   testID: string;
+  diameter: number;
   slices: readonly { count: number; color: string }[];
   accessibilityLabel: string;
   /** Called with null for a tap in the hole. */
@@ -27,6 +23,7 @@ type Props = ChartSelection & {
 };
 
 export function DonutChart({
+  diameter,
   slices,
   selectedIndex,
   onSelect,
@@ -39,7 +36,7 @@ export function DonutChart({
     () =>
       layOutArcs(
         slices.map(({ count }) => count),
-        RADIUS,
+        diameter / 2,
       ),
     [slices],
   );
@@ -50,15 +47,15 @@ export function DonutChart({
       accessibilityRole="image"
       onDrag={(point) => onSelect(findArcIndex(arcs, point))}
       onTap={(point) => onTap(findArcIndex(arcs, point))}
-      style={styles.donut}
+      style={[styles.donut, { width: diameter, height: diameter }]}
     >
-      <Svg width={DIAMETER} height={DIAMETER} style={styles.canvas}>
+      <Svg width={diameter} height={diameter} style={styles.canvas}>
         {arcs.map((arc, index) => (
           <AnimatedPath
             key={index}
             testID="slice"
             geometry={arc}
-            initialGeometry={EMPTY_ARC}
+            initialGeometry={{ ...arc, startTurn: 1, endTurn: 1 }}
             buildPath={buildArcPath}
             fill={slices[index]?.color}
             // The outline separates slices, and would leave a seam in a full ring.
@@ -68,13 +65,12 @@ export function DonutChart({
           />
         ))}
       </Svg>
-      <View style={styles.readout}>{children}</View>
+      <View style={{ width: diameter * HOLE_RATIO - SPACING.sm }}>{children}</View>
     </ChartTouchArea>
   );
 }
 
 const styles = StyleSheet.create({
-  donut: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  donut: { alignItems: 'center', justifyContent: 'center' },
   canvas: { position: 'absolute', pointerEvents: 'none' },
-  readout: { width: DIAMETER * HOLE_RATIO - SPACING.sm },
 });

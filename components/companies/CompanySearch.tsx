@@ -87,8 +87,7 @@ export function CompanySearch({ onSelect, excludedId, suggestions }: Props): Rea
         style={styles.field}
       />
       <CardList
-        // A new text starts at the top of its list.
-        key={`list-${text}`}
+        scrollResetKey={text}
         testID="company-list"
         items={companies}
         keyExtractor={({ id }) => id}

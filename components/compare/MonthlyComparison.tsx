@@ -40,7 +40,7 @@ export function MonthlyComparison({ companies }: { companies: ComparedCompanies 
   return (
     <>
       <SectionHeader title={messages.company.monthly} />
-      <Card testID="monthly-comparison-card">
+      <Card>
         <ChartReadout label={label}>
           {figures.map(({ name, color, countText }) => (
             <View key={color} style={styles.figure}>

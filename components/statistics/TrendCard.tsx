@@ -4,13 +4,13 @@ import { RegistrationsCard } from '@/components/analysis/RegistrationsCard';
 import { SourceLegend } from '@/components/charts/SourceLegend';
 import { Badge } from '@/components/ui/Badge';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { getYear } from '@/domain/months';
+import { containsMonthStart, getYear } from '@/domain/months';
 import { formatChangePercent, type SelectedStatistics } from '@/domain/statistics';
 import type { TrendBucket } from '@/integrations/api/generated';
 
 export function TrendCard({ statistics }: { statistics: SelectedStatistics }): ReactElement {
   const messages = useMessages().statistics;
-  const { formatDate, formatMonthDay, formatWeekdayDate } = useFormatters();
+  const { formatDate, formatMonth, formatMonthDay, formatWeekdayDate } = useFormatters();
   const { source, period, trendInterval, changePercent } = statistics;
 
   function formatBucket({ dateFrom, dateTo }: TrendBucket): string {
@@ -19,11 +19,16 @@ export function TrendCard({ statistics }: { statistics: SelectedStatistics }): R
     return formatWeekdayDate(dateFrom);
   }
 
-  const formatAxisLabel = trendInterval === 'year' ? getYear : formatMonthDay;
+  function formatAxisLabel({ dateFrom, dateTo }: TrendBucket): string | null {
+    if (trendInterval === 'year') return getYear(dateFrom);
+    if (trendInterval === 'day') return formatMonthDay(dateFrom);
+    return containsMonthStart({ from: dateFrom, to: dateTo }) ? formatMonth(dateTo) : null;
+  }
+
   const buckets = statistics.trend.map((bucket) => ({
     ...bucket,
     label: formatBucket(bucket),
-    axisLabel: formatAxisLabel(bucket.dateFrom),
+    axisLabel: formatAxisLabel(bucket),
     dateRange: { from: bucket.dateFrom, to: bucket.dateTo },
   }));
   const badge = period !== 'all' && changePercent !== null && (

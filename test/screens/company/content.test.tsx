@@ -1,0 +1,135 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { buildCertification } from '@/test/builders/certification';
+import { buildCompany } from '@/test/builders/company';
+import { buildSearchPage } from '@/test/builders/search';
+import { buildSlice } from '@/test/builders/stats';
+import { pressButton, scrollToEnd, searchFor } from '@/test/searchActions';
+
+import { renderCompany } from './renderCompany';
+
+describe('header', () => {
+  it('shows the name and the date of the first record', async () => {
+    await renderCompany({
+      company: buildCompany({ name: '가람전기(주)', firstCertDate: '2021-01-12' }),
+    });
+
+    expect(screen.getByRole('header', { name: '가람전기(주)' })).toBeOnTheScreen();
+    expect(screen.getByText('First record Jan 12, 2021')).toBeOnTheScreen();
+  });
+
+  it.each(['Total 3,642', 'RRA 1,975', 'KC 1,667'])('shows %s', async (expectedLabel) => {
+    await renderCompany({
+      company: buildCompany({ totalCount: 3642, rraCount: 1975, kcCount: 1667 }),
+    });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('mix', () => {
+  it.each([
+    ['categories', 'toy', /^Toys/, { category: ['toy'] }],
+    ['countries', 'VN', /^Vietnam/, { country: ['VN'] }],
+  ])(
+    "opens the company's records from its %s",
+    async (scope, key, buttonName, expectedCriteria) => {
+      const apiClient = await renderCompany({ [scope]: [buildSlice({ key })] });
+
+      await pressButton(buttonName);
+
+      expect(apiClient.searchCertifications.mock.lastCall[0]).toMatchObject({
+        ...expectedCriteria,
+        companyId: 'company-1',
+      });
+    },
+  );
+
+  it('ranks the top manufacturers', async () => {
+    await renderCompany({
+      topManufacturers: [
+        { name: 'Alpha', count: 20 },
+        { name: 'Beta', count: 7 },
+      ],
+    });
+
+    expect(screen.getAllByTestId('manufacturer-row')[1]).toHaveTextContent('2Beta7');
+  });
+
+  it('leaves out the manufacturers when no record names one', async () => {
+    await renderCompany({ topManufacturers: [] });
+
+    expect(screen.queryByText('Top manufacturers')).not.toBeOnTheScreen();
+  });
+});
+
+describe('records', () => {
+  const firstPage = {
+    items: [buildCertification({ id: 'newer', modelName: 'NEWER' })],
+    nextCursor: 'cursor-1',
+  };
+  const searchCertifications = () =>
+    buildSearchPage({ items: [buildCertification({ id: 'older', modelName: 'OLDER' })] });
+
+  it('continues from the cursor of the first page', async () => {
+    const apiClient = await renderCompany({ records: firstPage });
+
+    await scrollToEnd();
+
+    expect(apiClient.searchCertifications.mock.lastCall[0]).toEqual({
+      companyId: 'company-1',
+      cursor: 'cursor-1',
+    });
+  });
+
+  it('appends older records below the newer', async () => {
+    await renderCompany({ records: firstPage }, { searchCertifications });
+
+    await scrollToEnd();
+
+    const [firstRow, secondRow] = screen.getAllByTestId('record-row');
+    expect(within(firstRow).getByText('NEWER')).toBeOnTheScreen();
+    expect(within(secondRow).getByText('OLDER')).toBeOnTheScreen();
+  });
+
+  it('requests nothing after the last page', async () => {
+    const apiClient = await renderCompany({ records: { ...firstPage, nextCursor: null } });
+
+    await scrollToEnd();
+
+    expect(apiClient.searchCertifications).not.toHaveBeenCalled();
+  });
+
+  it('keeps the loaded rows when a later page fails', async () => {
+    const apiClient = await renderCompany({ records: firstPage });
+    apiClient.setFailure('server');
+
+    await scrollToEnd();
+
+    expect(screen.getByText('NEWER')).toBeOnTheScreen();
+    expect(screen.getByText('Could not load more')).toBeOnTheScreen();
+  });
+
+  it('loads a failed page on Retry', async () => {
+    const apiClient = await renderCompany({ records: firstPage }, { searchCertifications });
+    apiClient.setFailure('server');
+    await scrollToEnd();
+    apiClient.setFailure(null);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('OLDER')).toBeOnTheScreen();
+  });
+
+  it('searches within the company', async () => {
+    const apiClient = await renderCompany();
+    await pressButton('Search in this company');
+
+    await searchFor('충전');
+
+    expect(apiClient.searchCertifications.mock.lastCall[0]).toMatchObject({
+      q: '충전',
+      companyId: 'company-1',
+    });
+  });
+});
