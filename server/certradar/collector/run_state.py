@@ -103,7 +103,8 @@ class RunRecorder:
         outcome = (
             error or f"{run.inserted} inserted, {run.updated} updated, {run.rejected} rejected"
         )
-        logger.info("Run %s (%s, %s) %s: %s", run.id, run.source, run.kind, state, outcome)
+        subject = run.file_name or run.source
+        logger.info("Run %s (%s %s) %s: %s", run.id, run.kind, subject, state, outcome)
 
 
 @contextmanager

@@ -13,6 +13,8 @@ from certradar.worker.ticks import TICKS
 TICK_EXPIRY_SECONDS = 60
 PER_TICK_LOGGER_NAMES = ("celery.app.trace", "celery.beat", "celery.worker.strategy")
 
+logger = logging.getLogger(__name__)
+
 
 def create_celery_app(settings: BrokerSettings) -> Celery:
     app = Celery("certradar", broker=str(settings.redis_url))
@@ -40,7 +42,9 @@ def create_celery_app(settings: BrokerSettings) -> Celery:
 
 
 def run_worker(app: Celery, *, with_beat: bool = False) -> None:
-    _run_program(app, ["worker", "--beat"] if with_beat else ["worker"])
+    # Workers coordinate through PostgreSQL locks, so they need not discover each other.
+    arguments = ["worker", "--without-gossip", "--without-mingle"]
+    _run_program(app, [*arguments, "--beat"] if with_beat else arguments)
 
 
 def run_beat(app: Celery) -> None:
@@ -48,7 +52,10 @@ def run_beat(app: Celery) -> None:
 
 
 def _run_program(app: Celery, arguments: list[str]) -> None:
+    _configure_celery_logging()
+    # Celery replaces the log configuration unless this signal has a receiver.
     setup_logging.connect(_configure_celery_logging)
+    logger.info("Starting Celery %s", arguments[0])
     app.start(["--quiet", *arguments])
 
 

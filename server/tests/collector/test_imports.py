@@ -1,0 +1,110 @@
+from datetime import date
+
+import pytest
+from sqlalchemy import func, select
+
+from certradar.collector import imports
+from certradar.collector.imports import run_import
+from certradar.database.models import Recall
+from certradar.domain.enums import Source, Status
+from certradar.sources.errors import ImportFileError
+from tests.builders import TODAY, build_recall, build_record
+from tests.collector.import_files import (
+    RECALL_HEADER,
+    build_certification_line,
+    format_recall_line,
+    write_csv,
+)
+
+
+@pytest.fixture
+def import_lines(session_factory, clock, tmp_path):
+    def import_lines(lines, **options):
+        return run_import(session_factory, write_csv(tmp_path / "kc.csv", lines, **options), clock)
+
+    return import_lines
+
+
+def test_second_import_of_a_file_inserts_nothing(import_lines):
+    lines = [build_certification_line("AB-1"), build_certification_line("AB-2")]
+
+    runs = [import_lines(lines), import_lines(lines)]
+
+    assert [(run.inserted, run.updated) for run in runs] == [(2, 0), (0, 2)]
+
+
+def test_invalid_row_is_named_and_the_rest_are_stored(import_lines):
+    run = import_lines(
+        [build_certification_line("AB-1"), build_certification_line("AB-2", cert_date="")]
+    )
+
+    assert (run.inserted, run.rejected) == (1, 1)
+    assert run.rejected_rows[0].startswith("line 3: cert_date")
+
+
+@pytest.mark.parametrize("batch_size", [1, 1000])
+def test_last_row_with_the_latest_date_wins_at_any_batch_size(
+    batch_size, monkeypatch, import_lines, list_certifications
+):
+    monkeypatch.setattr(imports, "IMPORT_BATCH_SIZE", batch_size)
+
+    import_lines(
+        [
+            build_certification_line("AB-1", cert_date="2021-05-01", model="A", status="기간만료"),
+            build_certification_line("AB-1", cert_date="2021-05-01", model="B", status="적합"),
+            build_certification_line("AB-1", cert_date="2021-01-01", model="C", status="반납"),
+        ]
+    )
+
+    [stored] = list_certifications()
+    assert (stored.model_name, stored.status) == ("B", Status.ACTIVE)
+
+
+def test_file_with_a_fault_at_its_end_changes_nothing(import_lines, list_runs, list_cert_numbers):
+    with pytest.raises(ImportFileError):
+        import_lines([build_certification_line("AB-1"), 'AB-2,"unterminated'])
+
+    assert (list_runs(), list_cert_numbers()) == ([], [])
+
+
+def test_old_file_does_not_overwrite_newer_live_data(
+    stand_in, collect_source, import_lines, list_certifications
+):
+    record = build_record(cert_number="AB-1", cert_date=date(2021, 3, 2), agency_status="반납")
+    stand_in.put_records([record], registered_date=TODAY)
+    collect_source(Source.KC)
+
+    import_lines([build_certification_line("AB-1", cert_date="2021-03-02", status="적합")])
+
+    assert [stored.status for stored in list_certifications()] == [Status.CANCELLED]
+
+
+def test_imported_record_does_not_count_as_new(import_lines, list_certifications):
+    import_lines([build_certification_line("AB-1")])
+
+    assert [stored.discovered_at for stored in list_certifications()] == [None]
+
+
+def test_import_does_not_count_as_a_sync(import_lines, client):
+    import_lines([build_certification_line("AB-1")])
+
+    assert client.get("/home").json()["lastSyncedAt"] is None
+
+
+def test_recall_from_the_file_and_from_the_api_is_stored_once(
+    stand_in, collect_source, import_lines, session_factory
+):
+    recall = build_recall(
+        cert_numbers=("CB999R001-7001",),
+        publish_date=date(2021, 3, 2),
+        product_name="완구",
+        model_name="A-1",
+        company_name="한빛상사",
+    )
+    stand_in.put_recalls([recall])
+
+    run = import_lines([format_recall_line(recall)], header=RECALL_HEADER)
+    collect_source(Source.KC)
+
+    with session_factory() as session:
+        assert (run.inserted, session.scalar(select(func.count(Recall.id)))) == (1, 1)

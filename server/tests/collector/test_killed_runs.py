@@ -1,0 +1,67 @@
+import multiprocessing
+import signal
+from datetime import timedelta
+
+import pytest
+
+from certradar.collector.scheduled import run_due_collection
+from certradar.database.engine import create_batch_engine, create_session_factory
+from certradar.database.run_locks import RunGroup, RunLock, wait_until_released
+from certradar.domain.enums import RunKind, RunState, Source
+from tests.builders import NOW, TODAY, build_record
+from tests.collector.request_hooks import create_hooked_client
+from tests.processes import TIMEOUT_SECONDS
+
+
+def collect_until_killed(database_url, create_client, clock, cert_number):
+    """Run in a child process, which gets SIGKILL when it requests `cert_number`."""
+    http_client = create_hooked_client(cert_number, lambda: signal.raise_signal(signal.SIGKILL))
+    session_factory = create_session_factory(create_batch_engine(database_url))
+    run_due_collection(session_factory, create_client(http_client), clock)
+
+
+@pytest.fixture
+def kill_kc_run_at(database_url, batch_session_factory, client_factories, clock):
+    def kill_kc_run_at(cert_number):
+        process = multiprocessing.get_context("spawn").Process(
+            target=collect_until_killed,
+            args=(database_url, client_factories[Source.KC], clock, cert_number),
+            daemon=True,
+        )
+        process.start()
+        process.join(TIMEOUT_SECONDS)
+        assert process.exitcode == -signal.SIGKILL
+        wait_until_released(batch_session_factory, [RunLock(RunGroup.SCHEDULED, Source.KC)])
+
+    return kill_kc_run_at
+
+
+def test_retry_of_a_killed_run_stores_each_record_once(
+    stand_in, kill_kc_run_at, run_tick, list_runs, list_cert_numbers
+):
+    stand_in.put_records(
+        [
+            build_record(cert_number="DAY-1", cert_date=TODAY - timedelta(days=1)),
+            build_record(cert_number="DAY-0", cert_date=TODAY),
+        ]
+    )
+    kill_kc_run_at("DAY-0")
+
+    run_tick(Source.KC, NOW + timedelta(minutes=20))
+
+    outcomes = [(run.state, run.inserted) for run in list_runs()]
+    assert outcomes == [(RunState.FAILED, 1), (RunState.SUCCEEDED, 1)]
+    assert list_cert_numbers() == ["DAY-0", "DAY-1"]
+
+
+@pytest.mark.parametrize(
+    ("source", "kind"), [(Source.RRA, RunKind.DAILY), (Source.KC, RunKind.RECHECK)]
+)
+def test_tick_does_not_fail_a_run_under_another_lock(
+    source, kind, create_sync_run, run_tick, list_runs
+):
+    create_sync_run(source=source, kind=kind, state=RunState.RUNNING, finished_at=None)
+
+    run_tick(Source.KC, NOW)
+
+    assert list_runs()[0].state is RunState.RUNNING
