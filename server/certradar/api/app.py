@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import Depends, FastAPI
+from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -24,6 +25,7 @@ from certradar.api.routes import (
 )
 from certradar.api.routes.admin import AdminConfig, create_admin_router
 from certradar.api.schemas.common import ErrorReply
+from certradar.api.validation import handle_validation_error
 from certradar.database.engine import SessionFactory
 from certradar.domain.periods import Clock
 
@@ -50,6 +52,7 @@ def create_app(
     )
     app.state.context = AppContext(session_factory, clock, Broadcaster())
     _add_routes(app, admin_config)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
     for error_type in UNAVAILABLE_ERRORS:
         app.add_exception_handler(error_type, handle_unavailable_error)
     app.add_middleware(NoStoreMiddleware)
