@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
 import { useToday } from '@/contexts/LanguageContext';
@@ -11,6 +11,7 @@ type HomeState = {
   error: Error | null;
   /** When the latest request succeeded or failed, in epoch milliseconds. */
   checkedAt: number;
+  isFetching: boolean;
   refetchHome: () => Promise<unknown>;
 };
 
@@ -18,12 +19,15 @@ export function useHome(): HomeState {
   const apiClient = useApiClient();
   const today = useToday();
   const cachedHome = useCachedHomeStore((state) => state.cachedHome);
-  const { data, dataUpdatedAt, error, errorUpdatedAt, refetch } = useQuery({
+  const { data, dataUpdatedAt, error, errorUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: ['home', today],
     queryFn: ({ signal }) => apiClient.getHome(signal),
     refetchOnWindowFocus: 'always',
-    refetchOnReconnect: 'always',
   });
+
+  // A request confirms each change of connection, because devices can report it wrongly.
+  useEffect(() => onlineManager.subscribe(() => void refetch()), [refetch]);
+
   const fetchedHome = useMemo(
     () => data && { payload: data, fetchedAt: dataUpdatedAt },
     [data, dataUpdatedAt],
@@ -31,5 +35,5 @@ export function useHome(): HomeState {
   const home = fetchedHome ?? cachedHome;
   const checkedAt = Math.max(home?.fetchedAt ?? 0, errorUpdatedAt);
 
-  return { home, error, checkedAt, refetchHome: refetch };
+  return { home, error, checkedAt, isFetching, refetchHome: refetch };
 }

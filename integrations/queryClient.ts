@@ -4,7 +4,7 @@ import {
   onlineManager,
   QueryClient,
 } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
 const STALE_TIME_MS = 60_000;
@@ -24,11 +24,17 @@ export function createQueryClient(overrides?: DefaultOptions['queries']): QueryC
   });
 }
 
+function setNetworkState({ isConnected }: NetworkState): void {
+  onlineManager.setOnline(isConnected !== false);
+}
+
 /** Tells React Query when the app is in the foreground and when the device has a connection. */
 export function subscribeToDeviceState(): () => void {
+  // The listener reports changes, so an app that starts offline has to ask.
+  void getNetworkStateAsync().then(setNetworkState);
   const subscriptions = [
     AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
-    addNetworkStateListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    addNetworkStateListener(setNetworkState),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

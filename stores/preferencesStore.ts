@@ -12,6 +12,7 @@ export const usePreferencesStore = createPersistedStore('preferences', {
   /** `null` follows the device's language. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   appearance: z.enum(APPEARANCES).catch('system'),
+  isMajorBrandsOnly: z.boolean().catch(false),
 });
 
 export function setLanguage(language: Language): void {
@@ -20,4 +21,8 @@ export function setLanguage(language: Language): void {
 
 export function setAppearance(appearance: Appearance): void {
   usePreferencesStore.setState({ appearance });
+}
+
+export function setMajorBrandsOnly(isMajorBrandsOnly: boolean): void {
+  usePreferencesStore.setState({ isMajorBrandsOnly });
 }

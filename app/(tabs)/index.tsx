@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { HomeContent } from '@/components/home/HomeContent';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
@@ -22,7 +22,7 @@ export default function HomeScreen(): ReactElement {
   const messages = useMessages();
   const queryClient = useQueryClient();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { home, error, checkedAt, refetchHome } = useHome();
+  const { home, error, checkedAt, isFetching, refetchHome } = useHome();
 
   // Only while Home is visible, so that "Clear local data" is not followed by a new write.
   useFocusEffect(
@@ -51,19 +51,22 @@ export default function HomeScreen(): ReactElement {
           onPress={() => router.navigate('/about')}
         />
       </ScreenHeader>
-      <View style={styles.body}>
-        <ScreenScrollView testID="home" scrollViewRef={scrollViewRef} onRefresh={refreshHome}>
-          <SearchFieldButton placeholder={messages.home.searchPlaceholder} onPress={focusSearch} />
-          {home && (
-            <HomeContent home={home} error={error} checkedAt={checkedAt} onRefresh={refreshHome} />
-          )}
-          {!home && error && <ErrorStateView error={error} onRetry={refreshHome} />}
-          {!home && !error && <HomeSkeleton />}
-        </ScreenScrollView>
-        {home && <NewRecordsPill fetchedAt={home.fetchedAt} onPress={showNewRecords} />}
-      </View>
+
+      <ScreenScrollView testID="home" scrollViewRef={scrollViewRef} onRefresh={refreshHome}>
+        <SearchFieldButton placeholder={messages.home.searchPlaceholder} onPress={focusSearch} />
+        {home && (
+          <HomeContent
+            home={home}
+            error={error}
+            checkedAt={checkedAt}
+            isFetching={isFetching}
+            onRefresh={refreshHome}
+          />
+        )}
+        {!home && error && <ErrorStateView error={error} onRetry={refreshHome} />}
+        {!home && !error && <HomeSkeleton />}
+      </ScreenScrollView>
+      {home && <NewRecordsPill fetchedAt={home.fetchedAt} onPress={showNewRecords} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ body: { flex: 1 } });

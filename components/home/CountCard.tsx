@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,29 +11,26 @@ import { SOURCE_TONES } from '@/constants/sources';
 import { SPACING } from '@/constants/spacing';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { formatCompactCount, formatCount } from '@/domain/numberFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Source, SourceCounts } from '@/integrations/api/generated';
-
-/** In a narrower window, a seven-digit count at the figure size does not fit half of a row. */
-const MIN_WINDOW_WIDTH_FOR_FIGURE = 350;
 
 type Props = { label: string; counts: SourceCounts; onPress: () => void };
 
 export function CountCard({ label, counts: { total, rra, kc }, onPress }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WINDOW_WIDTH_FOR_FIGURE;
+  const isCompact = useIsCompactLayout();
   const summary = `${label}: ${formatCount(total)} (RRA ${formatCount(rra)}, KC ${formatCount(kc)})`;
 
   return (
     <Pressable accessibilityLabel={summary} onPress={onPress} style={styles.fill}>
       <Card isPadded={false} style={styles.card}>
         <View style={styles.heading}>
-          <Text variant={isNarrow ? 'caption' : 'small'} weight="semiBold" style={styles.fill}>
+          <Text variant={isCompact ? 'caption' : 'small'} weight="semiBold" style={styles.fill}>
             {label}
           </Text>
           <Icon name="chevron-forward" size="xs" />
         </View>
         <View style={styles.figures}>
-          <Text variant={isNarrow ? 'title' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={isCompact ? 'title' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>
             {formatCount(total)}
           </Text>
           <SplitBar rra={rra} kc={kc} />

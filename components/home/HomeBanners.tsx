@@ -2,32 +2,35 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { useIsOnline } from '@/hooks/useDeviceState';
 import { getApiErrorKind } from '@/integrations/api/apiError';
 import type { SourceSummary } from '@/integrations/api/generated';
 
-type ConnectionBannerProps = { error: Error | null; fetchedAt: number; onRetry: () => void };
+type ConnectionBannerProps = {
+  error: Error;
+  fetchedAt: number;
+  isRetrying: boolean;
+  onRetry: () => void;
+};
 
 /** Says why Home shows earlier data, when it could not be refreshed. */
 export function ConnectionBanner({
   error,
   fetchedAt,
+  isRetrying,
   onRetry,
-}: ConnectionBannerProps): ReactElement | null {
+}: ConnectionBannerProps): ReactElement {
   const { common, home } = useMessages();
-  const isOnline = useIsOnline();
   const fetchTime = useFormatters().formatMonthDayTime(fetchedAt);
 
-  if (!isOnline || (error && getApiErrorKind(error) === 'offline')) {
+  if (getApiErrorKind(error) === 'offline') {
     return <Banner icon="cloud-offline" title={home.offline(fetchTime)} />;
   }
-  if (!error) return null;
   return (
     <Banner
       icon="alert-circle"
       title={common.errors.server.title}
       message={home.showingCachedData(fetchTime)}
-      action={{ label: common.retry, onPress: onRetry }}
+      action={{ label: isRetrying ? common.loading : common.retry, onPress: onRetry }}
     />
   );
 }

@@ -17,16 +17,29 @@ type Props = {
   home: CachedHome;
   error: Error | null;
   checkedAt: number;
+  isFetching: boolean;
   onRefresh: () => void;
 };
 
-export function HomeContent({ home, error, checkedAt, onRefresh }: Props): ReactElement {
-  const { empty } = useMessages().home;
+export function HomeContent({
+  home,
+  error,
+  checkedAt,
+  isFetching,
+  onRefresh,
+}: Props): ReactElement {
+  const messages = useMessages();
+  const { empty } = messages.home;
   const { payload, fetchedAt } = home;
   const delayedSources = findDelayedSources(payload.sources, checkedAt);
   const isDelayed = delayedSources.length > 0;
-  const connectionBanner = (
-    <ConnectionBanner error={error} fetchedAt={fetchedAt} onRetry={onRefresh} />
+  const connectionBanner = error && (
+    <ConnectionBanner
+      error={error}
+      fetchedAt={fetchedAt}
+      isRetrying={isFetching}
+      onRetry={onRefresh}
+    />
   );
 
   if (payload.recordCounts.total === 0) {
@@ -38,7 +51,10 @@ export function HomeContent({ home, error, checkedAt, onRefresh }: Props): React
           tone="accent"
           title={empty.title}
           message={empty.message}
-          action={{ label: empty.refresh, onPress: onRefresh }}
+          action={{
+            label: isFetching ? messages.common.loading : empty.refresh,
+            onPress: onRefresh,
+          }}
         />
       </>
     );

@@ -1,23 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openSearch } from '@/components/navigation/searchLinks';
 import { RecordCard } from '@/components/records/RecordCard';
+import type { RecordRowOptions } from '@/components/records/RecordRow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateView } from '@/components/ui/StateView';
 import { SPACING } from '@/constants/spacing';
-import { useMessages } from '@/contexts/LanguageContext';
-import type { Home } from '@/integrations/api/generated';
+import { useMessages, useToday } from '@/contexts/LanguageContext';
+import { getKstDate } from '@/domain/dates';
+import type { CertificationItem, Home } from '@/integrations/api/generated';
+import { setMajorBrandsOnly, usePreferencesStore } from '@/stores/preferencesStore';
 
 export function LatestRecords({ home }: { home: Home }): ReactElement {
   const messages = useMessages();
   const { latest } = messages.home;
-  const [isMajorBrandsOnly, setIsMajorBrandsOnly] = useState(false);
+  const today = useToday();
+  const isMajorBrandsOnly = usePreferencesStore((state) => state.isMajorBrandsOnly);
   const records = isMajorBrandsOnly ? home.majorBrandItems : home.latestItems;
-  const showAllBrands = () => setIsMajorBrandsOnly(false);
+  const showAllBrands = () => setMajorBrandsOnly(false);
+
+  // The major brands are ordered by discovery, so the badge explains an old date near the top.
+  function getRowOptions({ discoveredAt }: CertificationItem): RecordRowOptions {
+    return {
+      isNew: isMajorBrandsOnly && discoveredAt !== null && getKstDate(discoveredAt) === today,
+    };
+  }
 
   return (
     <>
@@ -30,11 +41,11 @@ export function LatestRecords({ home }: { home: Home }): ReactElement {
         <Chip
           label={latest.majorBrands}
           isSelected={isMajorBrandsOnly}
-          onPress={() => setIsMajorBrandsOnly(true)}
+          onPress={() => setMajorBrandsOnly(true)}
         />
       </ChipGroup>
       {records.length > 0 ? (
-        <RecordCard records={records} />
+        <RecordCard records={records} getRowOptions={getRowOptions} />
       ) : (
         <Card isPadded={false}>
           <StateView

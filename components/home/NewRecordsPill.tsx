@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -9,6 +9,7 @@ import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useNewRecordCount } from '@/hooks/useNewRecordCount';
 
 type Props = { fetchedAt: number; onPress: () => void };
@@ -18,10 +19,11 @@ export function NewRecordsPill({ fetchedAt, onPress }: Props): ReactElement | nu
   const styles = useStyles();
   const { latest } = useMessages().home;
   const newRecordCount = useNewRecordCount(fetchedAt);
+  const bottom = useBottomMargin() + SIZES.tabBar + SPACING.md;
 
   if (newRecordCount === 0) return null;
   return (
-    <Animated.View aria-live="polite" entering={FadeInUp} style={styles.overlay}>
+    <Animated.View aria-live="polite" entering={FadeInDown} style={[styles.overlay, { bottom }]}>
       <Pressable onPress={onPress} style={styles.pill}>
         <Icon name="arrow-up" size="sm" color="onFill" />
         <Text variant="rowText" weight="bold" color="onFill">
@@ -33,7 +35,7 @@ export function NewRecordsPill({ fetchedAt, onPress }: Props): ReactElement | nu
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: { position: 'absolute', top: SIZES.control, alignSelf: 'center' },
+  overlay: { position: 'absolute', alignSelf: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

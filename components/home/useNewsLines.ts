@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { useMessages } from '@/contexts/LanguageContext';
 import { formatCount } from '@/domain/numberFormat';
 import { getRecordChange } from '@/domain/saved/savedRecord';
+import { formatSearchCount } from '@/domain/search/count';
 import { useSavedCompanyNews, useSavedRecordNews } from '@/hooks/useSavedNews';
 import { useSavedSearchNews } from '@/hooks/useSavedSearchNews';
 
@@ -65,7 +66,7 @@ function useSearchLines(): NewsLine[] {
     icon: 'search-outline',
     label,
     badge: {
-      label: news.newRecords(formatCount(newCount) + (isCapped ? '+' : '')),
+      label: news.newRecords(formatSearchCount({ count: newCount, isCapped })),
       isFilled: true,
     },
     onPress: () => openSavedSearch(id),

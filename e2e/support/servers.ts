@@ -26,10 +26,7 @@ const apiServer = {
 
 const appServer = {
   name: 'App',
-  command: [
-    'expo export --platform web --output-dir dist/web',
-    `serve dist/web --single --no-clipboard --listen tcp://localhost:${APP_PORT}`,
-  ].join(' && '),
+  command: `npm run serve:web -- --listen tcp://localhost:${APP_PORT}`,
   cwd: PROJECT_DIRECTORY,
   env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
   url: APP_URL,

@@ -13,6 +13,6 @@ it('shows the cached counts and the offline banner when reopened without a conne
   apiClient.setFailure('offline');
   await renderApp({ apiClient });
 
-  expect(await screen.findByText('Offline, showing data from Jan 8, 16:30')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline, showing data from Jan 8 16:30')).toBeOnTheScreen();
   expect(screen.getByLabelText('New today: 5 (RRA 3, KC 2)')).toBeOnTheScreen();
 });

@@ -104,6 +104,36 @@ describe('latest registrations', () => {
     expect(screen.getByTestId('record-row')).toHaveTextContent(/SM-S958N/);
   });
 
+  it('keeps the major brands selected after a restart', async () => {
+    await renderHome();
+    fireEvent.press(screen.getByText('Major brands'));
+
+    await renderHome();
+
+    expect(screen.getByRole('button', { name: 'Major brands' })).toBeSelected();
+  });
+
+  it("marks only the major brand's record that was discovered today", async () => {
+    const majorBrandItems = [
+      buildCertification({
+        id: 'a',
+        certDate: '2026-12-20',
+        discoveredAt: '2027-01-08T05:10:00+09:00',
+      }),
+      buildCertification({
+        id: 'b',
+        certDate: '2027-01-07',
+        discoveredAt: '2027-01-07T21:00:00+09:00',
+      }),
+    ];
+    await renderHome({ majorBrandItems });
+
+    fireEvent.press(screen.getByText('Major brands'));
+
+    const rows = screen.getAllByTestId('record-row');
+    expect(rows.map((row) => within(row).queryByText('New') !== null)).toEqual([true, false]);
+  });
+
   it('says so when no major brand has a record', async () => {
     await renderHome({ majorBrandItems: [] });
 

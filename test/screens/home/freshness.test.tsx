@@ -15,7 +15,7 @@ describe('freshness line', () => {
   it('adds the date to an update from an earlier day', async () => {
     await renderHome({ lastSyncedAt: '2027-01-07T21:05:00+09:00' });
 
-    expect(screen.getByText('Updated Jan 7, 21:05 KST')).toBeOnTheScreen();
+    expect(screen.getByText('Updated Jan 7 21:05 KST')).toBeOnTheScreen();
   });
 
   it('says so when there has been no update', async () => {
@@ -40,7 +40,7 @@ describe('delay banner', () => {
 
     await renderHome({ sources });
 
-    expect(screen.getByText('Last daily KC update: Jan 6, 05:12')).toBeOnTheScreen();
+    expect(screen.getByText('Last daily KC update: Jan 6 05:12')).toBeOnTheScreen();
   });
 
   it('is not cleared by an hourly run', async () => {

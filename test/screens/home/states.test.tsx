@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getNetworkStateAsync } from 'expo-network';
 
 import { cacheHome } from '@/stores/cachedHomeStore';
 import { buildHome, buildSources } from '@/test/builders/home';
@@ -97,12 +98,12 @@ describe('with a cache from three days ago', () => {
     await renderFailingHome('server');
 
     expect(screen.getByText('Could not load data')).toBeOnTheScreen();
-    expect(screen.getByText('Showing data from Jan 5, 16:10.')).toBeOnTheScreen();
+    expect(screen.getByText('Showing data from Jan 5 16:10.')).toBeOnTheScreen();
   });
 
   it('replaces the cache when the connection returns', async () => {
+    jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
     const apiClient = await renderFailingHome('offline');
-    await setNetworkConnected(false);
     apiClient.setFailure(null);
 
     await setNetworkConnected(true);
@@ -155,10 +156,11 @@ describe('once loaded', () => {
   });
 
   it('shows the offline banner as soon as the connection drops', async () => {
-    await renderHome();
+    const apiClient = await renderHome();
+    apiClient.setFailure('offline');
 
     await setNetworkConnected(false);
 
-    expect(screen.getByText('Offline, showing data from Jan 8, 16:30')).toBeOnTheScreen();
+    expect(await screen.findByText('Offline, showing data from Jan 8 16:30')).toBeOnTheScreen();
   });
 });
