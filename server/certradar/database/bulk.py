@@ -1,11 +1,14 @@
 """Statements that take thousands of rows or keys as one parameter."""
 
 import json
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from contextlib import closing
 from typing import Any
 
+import psycopg
 from sqlalchemy import ColumnElement, Select, Text, any_, cast, column, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from certradar.database.models import Base
@@ -16,6 +19,20 @@ Row = Mapping[str, object]
 def match_any(key_column: QueryableAttribute[Any], keys: Collection[str]) -> ColumnElement[bool]:
     """Return `key_column IN keys`, without the limit of 65,535 parameters a statement."""
     return key_column == any_(literal(list(keys), ARRAY(Text)))
+
+
+def copy_rows(session: Session, model: type[Base], rows: Iterable[Row]) -> None:
+    """Insert whole `rows` with COPY. PostgreSQL indexes rows while later ones are being built."""
+    names = model.__table__.columns.keys()
+    statement = f"COPY {model.__tablename__} ({', '.join(names)}) FROM STDIN"
+    cursor = session.connection().connection.cursor()
+    try:
+        with closing(cursor), cursor.copy(statement) as copy:
+            for row in rows:
+                copy.write_row([row[name] for name in names])
+    except psycopg.Error as error:
+        # COPY bypasses SQLAlchemy, whose error type is the one that callers handle.
+        raise DBAPIError(statement, None, error) from error
 
 
 def upsert_rows(

@@ -1,5 +1,6 @@
 """Conversion between records and rows of the certifications table."""
 
+from collections.abc import Mapping
 from dataclasses import fields
 from typing import Any
 
@@ -22,6 +23,7 @@ def build_row(stored: StoredRecord) -> dict[str, Any]:
     return {
         "id": build_certification_id(record.source, record.cert_number),
         **_get_attributes(record, _RECORD_COLUMNS),
+        "derived_models": list(record.derived_models),
         **_get_attributes(stored, _HISTORY_COLUMNS),
         **_get_attributes(classification, _CLASSIFICATION_COLUMNS),
         **build_search_columns(
@@ -41,8 +43,8 @@ def build_stored_record(certification: Certification) -> StoredRecord:
     return StoredRecord(record=record, **_get_attributes(certification, _HISTORY_COLUMNS))
 
 
-def build_counted_record(certification: Certification) -> CountedRecord:
-    return CountedRecord(**_get_attributes(certification, list(CountedRecord._fields)))
+def build_counted_record(row: Mapping[str, Any]) -> CountedRecord:
+    return CountedRecord._make([row[name] for name in CountedRecord._fields])
 
 
 def _get_attributes(instance: object, names: list[str]) -> dict[str, Any]:

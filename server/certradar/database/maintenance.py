@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import delete, select, text
 from sqlalchemy.orm import Session
 
-from certradar.database.aggregates import refresh_stale_statistics
+from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
 from certradar.database.certification_rows import build_stored_record
 from certradar.database.models import (
     Base,
@@ -18,7 +18,7 @@ from certradar.database.models import (
     RegisterSummary,
     StatShare,
 )
-from certradar.database.storage import write_records
+from certradar.database.storage import overwrite_records
 from certradar.database.write_lock import acquire_write_lock
 
 REBUILD_BATCH_SIZE = 10_000
@@ -45,5 +45,6 @@ def rebuild_records(session: Session, now: datetime) -> Iterator[int]:
         .execution_options(yield_per=REBUILD_BATCH_SIZE)
     )
     for batch in certifications.partitions():
-        write_records(session, [build_stored_record(row) for row in batch], {}, now)
+        added = overwrite_records(session, map(build_stored_record, batch))
+        apply_record_changes(session, removed=[], added=added, now=now)
         yield len(batch)

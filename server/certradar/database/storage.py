@@ -1,13 +1,14 @@
 """Stores certifications and keeps the aggregates equal to them in the same transaction."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
+from itertools import tee
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
-from certradar.database.bulk import match_any, upsert_rows
+from certradar.database.bulk import copy_rows, match_any, upsert_rows
 from certradar.database.certification_rows import (
     build_counted_record,
     build_row,
@@ -52,30 +53,28 @@ def store_records(
         else:
             changed_records[certifications[record_id]] = merged
 
-    write_records(session, new_records, changed_records, now)
+    removed = [build_counted_record(vars(certification)) for certification in changed_records]
+    added = _insert_records(session, new_records)
+    added += overwrite_records(session, changed_records.values())
+    if added:
+        apply_record_changes(session, removed=removed, added=added, now=now)
     _set_updated_at(session, unchanged_ids, now)
     notify_new_records(session, [stored.record for stored in new_records if stored.discovered_at])
     updated_count = len(changed_records) + len(unchanged_ids)
     return StoreCounts(len(new_records), updated_count, len(certifications) - updated_count)
 
 
-def write_records(
-    session: Session,
-    new_records: Sequence[StoredRecord],
-    changed_records: Mapping[Certification, StoredRecord],
-    now: datetime,
-) -> None:
-    """Write whole rows and their aggregates. `changed_records` is keyed by the replaced row."""
-    rows = [build_row(stored) for stored in [*new_records, *changed_records.values()]]
-    if not rows:
-        return
+def _insert_records(session: Session, records: Sequence[StoredRecord]) -> list[CountedRecord]:
+    copied_rows, counted_rows = tee(map(build_row, records))
+    copy_rows(session, Certification, copied_rows)
+    return list(map(build_counted_record, counted_rows))
+
+
+def overwrite_records(session: Session, records: Iterable[StoredRecord]) -> list[CountedRecord]:
+    """Rewrite every column of stored `records`. The caller updates the aggregates."""
+    rows = list(map(build_row, records))
     upsert_rows(session, Certification, rows)
-    apply_record_changes(
-        session,
-        removed=[build_counted_record(certification) for certification in changed_records],
-        added=[CountedRecord._make(row[name] for name in CountedRecord._fields) for row in rows],
-        now=now,
-    )
+    return list(map(build_counted_record, rows))
 
 
 def load_stored_records(
