@@ -7,6 +7,7 @@ from pathlib import Path
 
 from certradar.collector.progress import ProgressCallback
 from certradar.domain.records import SourceRecall, SourceRecord
+from certradar.sources.errors import ImportFileError
 from certradar.sources.files.reader import RecallFile, RecordFile, open_import_file
 from certradar.sources.results import RejectedRow
 
@@ -48,6 +49,8 @@ def scan_file(path: Path, today: date, report_progress: ProgressCallback) -> Fil
                 candidate, latest_rows.get(row.cert_number, candidate)
             )
     report_progress("Validating rows", file.row_count, file.row_count)
+    if rejected_rows and len(rejected_rows) == file.row_count:
+        raise ImportFileError(f"the file has no valid row; {rejected_rows[0]}")
     return FileScan(
         file=file,
         selected_row_indexes=frozenset(index for _, index in latest_rows.values()),

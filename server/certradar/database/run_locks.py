@@ -5,11 +5,12 @@ PostgreSQL releases a lock when its connection ends, so a killed process leaves 
 
 import zlib
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from enum import Enum
 
 from sqlalchemy import Connection, func, select
+from sqlalchemy.exc import OperationalError
 
 from certradar.database.engine import SessionFactory
 from certradar.domain.enums import RunKind, Source
@@ -50,7 +51,9 @@ def hold_run_lock(
         try:
             yield True
         finally:
-            connection.execute(select(func.pg_advisory_unlock(lock.key)))
+            # A connection that was dropped meanwhile has released the lock already.
+            with suppress(OperationalError):
+                connection.execute(select(func.pg_advisory_unlock(lock.key)))
 
 
 def wait_until_released(session_factory: SessionFactory, locks: list[RunLock]) -> None:

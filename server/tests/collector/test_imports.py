@@ -67,6 +67,11 @@ def test_file_with_a_fault_at_its_end_changes_nothing(import_lines, list_runs, l
     assert (list_runs(), list_cert_numbers()) == ([], [])
 
 
+def test_file_without_a_valid_row_is_an_error(import_lines):
+    with pytest.raises(ImportFileError, match="no valid row; line 2: cert_date"):
+        import_lines([build_certification_line("AB-1", cert_date="########")])
+
+
 def test_old_file_does_not_overwrite_newer_live_data(
     stand_in, collect_source, import_lines, list_certifications
 ):

@@ -3,6 +3,7 @@ import signal
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
 from certradar.collector.scheduled import run_due_collection
 from certradar.database.engine import create_batch_engine, create_session_factory
@@ -65,3 +66,25 @@ def test_tick_does_not_fail_a_run_under_another_lock(
     run_tick(Source.KC, NOW)
 
     assert list_runs()[0].state is RunState.RUNNING
+
+
+def test_run_finishes_after_the_connection_of_its_lock_is_dropped(
+    stand_in, client_factories, batch_session_factory, clock
+):
+    stand_in.put_records([build_record(cert_number="AB-1")])
+
+    def terminate_lock_connection():
+        with batch_session_factory() as session:
+            session.execute(
+                text(
+                    "SELECT pg_terminate_backend(pid, 5000)"
+                    " FROM pg_locks JOIN pg_stat_activity USING (pid)"
+                    " WHERE locktype = 'advisory' AND datname = current_database()"
+                )
+            )
+
+    with create_hooked_client("AB-1", terminate_lock_connection) as http_client:
+        kc_client = client_factories[Source.KC](http_client)
+        run = run_due_collection(batch_session_factory, kc_client, clock)
+
+    assert (run.state, run.inserted) == (RunState.SUCCEEDED, 1)

@@ -43,6 +43,7 @@ class SyncRun(Base):
     rejected_rows: Mapped[list[str]] = mapped_column(default=list)
     error: Mapped[str | None]
 
+    # For an upload, the time at which the file was received.
     started_at: Mapped[datetime]
     # None while the run is active, and when its process was killed.
     finished_at: Mapped[datetime | None]
