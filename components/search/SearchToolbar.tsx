@@ -10,6 +10,7 @@ import { useFilterLabels } from '@/hooks/useFilterLabels';
 
 import { RemovableChip } from './RemovableChip';
 import { SaveSearchChip } from './SaveSearchChip';
+import { SourceShortcuts } from './SourceShortcuts';
 
 /** The active filters, and the button that saves a running search. */
 export function SearchToolbar({ isRunning }: { isRunning: boolean }): ReactElement | null {
@@ -25,6 +26,7 @@ export function SearchToolbar({ isRunning }: { isRunning: boolean }): ReactEleme
   return (
     <ChipGroup style={styles.toolbar}>
       {isListingAll && <RemovableChip label={messages.allRecords} onRemove={resetSearch} />}
+      {filterLabels.length === 0 && <SourceShortcuts />}
       {filterLabels.map(({ name, label }) => (
         <RemovableChip
           key={name}

@@ -46,7 +46,7 @@ const MATCHING_SEARCHES = {
 
 const EMPTY_SEARCHES = {
   'no-matches': {
-    query: '완구',
+    query: '가습기',
     filters: {
       source: 'RRA',
       period: 'today',

@@ -26,5 +26,5 @@ export async function runSearch(page: Page, search: object) {
 }
 
 export function waitForRecords(page: Page) {
-  return page.getByTestId('record-row').first().waitFor();
+  return page.getByTestId('record-list').waitFor();
 }

@@ -44,6 +44,7 @@ export const searchMessages: Messages['search'] = {
     done: 'Done',
     clear: 'Clear filters',
     selection: (firstName, otherCount) => `${firstName} +${otherCount}`,
+    onlySource: (source) => `Only ${source}`,
     countryPlaceholder: 'Find another country',
     noCountry: 'No matching country',
     statusDescriptions: {

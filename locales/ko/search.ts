@@ -42,6 +42,7 @@ export const searchMessages = {
     done: '선택 완료',
     clear: '필터 지우기',
     selection: (firstName: string, otherCount: number) => `${firstName} 외 ${otherCount}`,
+    onlySource: (source: string) => `${source}만 보기`,
     countryPlaceholder: '다른 나라 찾기',
     noCountry: '일치하는 나라가 없어요',
     statusDescriptions: {

@@ -41,5 +41,5 @@ export function MatchingCompanies({ page }: { page: SearchPage }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.cardGap, paddingBottom: SPACING.cardGap },
+  section: { gap: SPACING.cardGap, paddingVertical: SPACING.cardGap },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateView } from '@/components/ui/StateView';
 import type { Action } from '@/components/ui/TextButton';
@@ -9,8 +10,8 @@ import { useSearchActions } from '@/contexts/SearchContext';
 import { hasActiveFilter, NO_FILTERS } from '@/domain/search/filters';
 import type { ResultPage } from '@/hooks/useSearchResults';
 
+import { AgencyLinks } from './AgencyLinks';
 import { MatchingCompanies } from './MatchingCompanies';
-import { MissingRecordGuide } from './MissingRecordGuide';
 import { NumberRecalls } from './NumberRecalls';
 import { SimilarRecords } from './SimilarRecords';
 
@@ -34,9 +35,9 @@ function useRecoveryAction({
 }
 
 export function NoMatches({ page }: { page: ResultPage }): ReactElement {
-  const { title, message } = useMessages().search.empty;
+  const { title, message, missingTitle, missingMessage } = useMessages().search.empty;
   const action = useRecoveryAction(page);
-  // With a likelier cause on screen, the guide would wrongly suggest that the record is missing.
+  // For other text, a filter, the keyboard layout or a company's name is the likelier cause.
   const isRecordMissing = page.certNumber !== null || (!action && page.companies.length === 0);
   return (
     <ScreenScrollView>
@@ -46,7 +47,11 @@ export function NoMatches({ page }: { page: ResultPage }): ReactElement {
         <StateView icon="search-outline" title={title} message={message} action={action} />
       </View>
       <SimilarRecords page={page} />
-      {isRecordMissing && <MissingRecordGuide />}
+      {/* Its reassurance would contradict a recall. */}
+      {isRecordMissing && page.recalls.length === 0 && (
+        <Banner icon="information-circle" title={missingTitle} message={missingMessage} />
+      )}
+      {isRecordMissing && <AgencyLinks />}
     </ScreenScrollView>
   );
 }

@@ -14,4 +14,6 @@ export function NumberRecalls({ recalls }: { recalls: RecallItem[] }): ReactElem
   ));
 }
 
-const styles = StyleSheet.create({ recall: { marginBottom: SPACING.cardGap } });
+const styles = StyleSheet.create({
+  recall: { marginTop: SPACING.xs, marginBottom: SPACING.cardGap },
+});

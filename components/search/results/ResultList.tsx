@@ -17,7 +17,6 @@ import type { Messages } from '@/locales/ko';
 
 import { MatchingCompanies } from './MatchingCompanies';
 import { NewRecordsBanner } from './NewRecordsBanner';
-import { ResultBanner } from './ResultBanner';
 import { ResultNotices } from './ResultNotices';
 import { ResultSummary } from './ResultSummary';
 import { buildRowOptions } from './rowOptions';

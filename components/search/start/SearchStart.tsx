@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useMessages } from '@/contexts/LanguageContext';
 import { useSearchState } from '@/contexts/SearchContext';
 
@@ -19,7 +20,7 @@ export function SearchStart(): ReactElement {
   return (
     <ScreenScrollView>
       {hasQuery && (
-        <Text aria-live="polite" variant="small" style={styles.hint}>
+        <Text aria-live="polite" variant="caption" style={styles.hint}>
           {messages.queryTooShort}
         </Text>
       )}
@@ -33,5 +34,5 @@ export function SearchStart(): ReactElement {
 
 const styles = StyleSheet.create({
   // Drawn in the gap above the first section, so that the first keystroke moves nothing.
-  hint: { position: 'absolute', left: SPACING.gutter + SPACING.rowPadding },
+  hint: { marginBottom: -TEXT_VARIANTS.caption.lineHeight, paddingLeft: SPACING.rowPadding },
 });

@@ -4,7 +4,7 @@ import { openSearch } from '@/components/navigation/searchLinks';
 import { addRecentSearch } from '@/stores/recentSearchesStore';
 import { buildCertification } from '@/test/builders/certification';
 import { buildSearch } from '@/test/builders/search';
-import { pressButton, pressElement, selectSegment } from '@/test/searchActions';
+import { pressButton, pressElement, searchFor, selectSegment } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 
@@ -183,4 +183,13 @@ it.each([
   act(() => openSearch(filters));
 
   expect(await screen.findByRole('button', { name: `Remove ${expectedLabel}` })).toBeOnTheScreen();
+});
+
+it('narrows an unfiltered search to one source with a shortcut chip', async () => {
+  const apiClient = await renderSearch();
+  await searchFor('충전기');
+
+  await pressButton('Only KC');
+
+  expect(getLastRequest(apiClient)).toMatchObject({ q: '충전기', source: 'KC' });
 });

@@ -99,3 +99,12 @@ it.each([
 
   expect(screen.getByText('납 기준 초과')).toBeOnTheScreen();
 });
+
+it('does not reassure the user about a recalled number', async () => {
+  await renderSearchWithPage({ certNumber: 'CB063R121-7001', recalls: [buildRecall()] });
+
+  await searchFor('CB063R121-7001');
+
+  expect(screen.getByText('No matching certifications.')).toBeOnTheScreen();
+  expect(screen.queryByText('The product may still be certified')).not.toBeOnTheScreen();
+});
