@@ -1,6 +1,6 @@
 """Completes listed records with their details, and stores them in batches."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
 from more_itertools import chunked
 
@@ -10,11 +10,13 @@ from certradar.database.storage import load_stored_records
 from certradar.domain.details import needs_detail
 from certradar.domain.enums import RunKind
 from certradar.domain.records import SourceRecord
+from certradar.sources.errors import SourceFormatError, SourceUnavailableError
 from certradar.sources.protocol import SourceClient
 from certradar.sources.results import FetchResult, RejectedRow
 
 # At one request a second, a failure discards less than two minutes of requests.
 DETAIL_BATCH_SIZE = 100
+MAX_CONSECUTIVE_ERROR_COUNT = 3
 
 
 def store_with_details(
@@ -42,19 +44,26 @@ def store_details(
     recorder: RunRecorder, client: SourceClient, records: Sequence[SourceRecord], kind: RunKind
 ) -> None:
     """Fetch and store the detail of each record. One without a valid detail is stored as listed."""
-    details = (
-        _fetch_detail(recorder, client, record)
-        for record in track_progress(records, "Fetching details", recorder.report_progress)
-    )
-    for batch in chunked(details, DETAIL_BATCH_SIZE):
+    for batch in chunked(_fetch_details(recorder, client, records), DETAIL_BATCH_SIZE):
         recorder.store_records(batch, kind)
 
 
-def _fetch_detail(
-    recorder: RunRecorder, client: SourceClient, listed_record: SourceRecord
-) -> SourceRecord:
-    detail = client.fetch_detail(listed_record)
-    if isinstance(detail, RejectedRow):
-        recorder.report_rejected_rows([detail])
-        return listed_record
-    return detail
+def _fetch_details(
+    recorder: RunRecorder, client: SourceClient, records: Sequence[SourceRecord]
+) -> Iterator[SourceRecord]:
+    consecutive_error_count = 0
+    for record in track_progress(records, "Fetching details", recorder.report_progress):
+        try:
+            detail = client.fetch_detail(record)
+            consecutive_error_count = 0
+        except (SourceFormatError, SourceUnavailableError) as error:
+            # One number whose detail always fails must not fail every later run.
+            consecutive_error_count += 1
+            if consecutive_error_count == MAX_CONSECUTIVE_ERROR_COUNT:
+                raise
+            detail = RejectedRow(f"detail {record.cert_number}", str(error))
+        if isinstance(detail, RejectedRow):
+            recorder.report_rejected_rows([detail])
+            yield record
+        else:
+            yield detail

@@ -21,15 +21,15 @@ def backfill_source(session_factory, source_clients, clock):
 
 
 @pytest.fixture
-def fail_kc_backfill_at(stand_in, session_factory, client_factories, clock):
-    def fail_kc_backfill_at(url_fragment, error_type=SourceUnavailableError):
+def interrupt_kc_backfill_at(stand_in, session_factory, client_factories, clock):
+    def interrupt_kc_backfill_at(url_fragment, error_type=KeyboardInterrupt):
         http_client = create_hooked_client(url_fragment, Mock(side_effect=error_type))
         kc_client = client_factories[Source.KC](http_client)
         with http_client, pytest.raises(error_type):
             run_backfill(session_factory, kc_client, clock, MARCH_1_TO_4)
         stand_in.requests.clear()
 
-    return fail_kc_backfill_at
+    return interrupt_kc_backfill_at
 
 
 @pytest.mark.parametrize("source", Source)
@@ -52,22 +52,22 @@ def test_kc_backfill_reads_by_certification_date(stand_in, backfill_source):
 
 
 def test_all_list_rows_are_stored_before_the_first_detail(
-    stand_in, fail_kc_backfill_at, list_cert_numbers
+    stand_in, interrupt_kc_backfill_at, list_cert_numbers
 ):
     stand_in.put_records(
         build_record(cert_number=f"MARCH-{day}", cert_date=date(2020, 3, day)) for day in [1, 4]
     )
 
-    fail_kc_backfill_at("certificationDetail")
+    interrupt_kc_backfill_at("certificationDetail")
 
     assert list_cert_numbers() == ["MARCH-1", "MARCH-4"]
 
 
 @pytest.mark.parametrize("error_type", [SourceUnavailableError, SourceFormatError])
 def test_resumed_backfill_starts_at_the_day_that_failed(
-    error_type, stand_in, fail_kc_backfill_at, backfill_source
+    error_type, stand_in, interrupt_kc_backfill_at, backfill_source
 ):
-    fail_kc_backfill_at("20200303", error_type)
+    interrupt_kc_backfill_at("20200303", error_type)
 
     backfill_source(Source.KC)
 
@@ -75,12 +75,12 @@ def test_resumed_backfill_starts_at_the_day_that_failed(
 
 
 def test_resumed_backfill_fetches_the_remaining_details_newest_first(
-    stand_in, fail_kc_backfill_at, backfill_source
+    stand_in, interrupt_kc_backfill_at, backfill_source
 ):
     stand_in.put_records(
         build_record(cert_number=f"MARCH-{day}", cert_date=date(2020, 3, day)) for day in [1, 2, 3]
     )
-    fail_kc_backfill_at("MARCH-2")
+    interrupt_kc_backfill_at("MARCH-2")
 
     backfill_source(Source.KC)
 

@@ -85,7 +85,7 @@ def test_failure_keeps_the_finished_slices(
         ]
     )
     http_client = create_hooked_client(
-        "DAY-0", lambda: stand_in.set_fault(Source.KC, Fault.ERROR_REPLY)
+        "DAY-0", lambda: stand_in.set_fault(Source.KC, Fault.REFUSAL)
     )
 
     with http_client, pytest.raises(SourceError):
