@@ -1,4 +1,5 @@
 export const DURATIONS_MS = {
+  pressDelay: 60,
   transition: 240,
   chart: 400,
   skeletonPulse: 900,

@@ -11,7 +11,7 @@ export const SIZES = {
   header: 56,
   tabBar: 64,
   swipeAction: 80,
-  textArea: 112,
+  textArea: 96,
   maxContentWidth: 720,
 } as const;
 

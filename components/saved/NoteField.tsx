@@ -20,14 +20,16 @@ export function NoteField(inputProps: Props): ReactElement {
   const hintColor = isTooLong ? 'danger' : 'textSecondary';
   return (
     <>
-      <TextInput
-        multiline
-        accessibilityLabel={note.title}
-        placeholder={note.placeholder}
-        textAlignVertical="top"
-        style={[styles.input, isTooLong && styles.invalid]}
-        {...inputProps}
-      />
+      <View style={[styles.field, isTooLong && styles.invalid]}>
+        <TextInput
+          multiline
+          accessibilityLabel={note.title}
+          placeholder={note.placeholder}
+          textAlignVertical="top"
+          style={styles.input}
+          {...inputProps}
+        />
+      </View>
       <View style={styles.hints}>
         <Text aria-live="polite" variant="caption" color={hintColor} style={styles.hint}>
           {isTooLong ? note.tooLong : note.privacy}
@@ -41,8 +43,8 @@ export function NoteField(inputProps: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  input: {
-    height: SIZES.textArea,
+  input: { height: SIZES.textArea },
+  field: {
     marginTop: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADII.control,

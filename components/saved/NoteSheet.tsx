@@ -36,7 +36,8 @@ export function NoteSheet({
 
   function requestClose(): void {
     if (normalizeNote(draft) === saved.note) onClose();
-    else setIsConfirmingDiscard(true);
+    // Dismissing the question returns to the draft.
+    else setIsConfirmingDiscard(!isConfirmingDiscard);
   }
 
   function saveDraft(onSaved: () => void): void {

@@ -14,7 +14,7 @@ const VARIANTS = {
 
 type Props = { variant: keyof typeof VARIANTS; text: string };
 
-/** A tinted line at the foot of a saved record's row. */
+/** A saved record's note or unseen change, as a tinted line. */
 export function RowCallout({ variant, text }: Props): ReactElement {
   const colors = useColors();
   const { icon, color, background, weight } = VARIANTS[variant];

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { OPACITIES } from '@/constants/motion';
+import { DURATIONS_MS, OPACITIES } from '@/constants/motion';
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -16,6 +16,8 @@ export function Pressable({ style, ...pressableProps }: Props): ReactElement {
   return (
     <NativePressable
       accessibilityRole="button"
+      // Without a delay, the row under the finger flashes at the start of every scroll.
+      unstable_pressDelay={DURATIONS_MS.pressDelay}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -2,7 +2,11 @@
 import { z } from 'zod';
 
 import type { CertificationDetail, CertificationItem } from '@/integrations/api/generated';
-import { zCertificationDetail, zCertificationItem } from '@/integrations/api/generated/zod.gen';
+import {
+  zCategory,
+  zCertificationDetail,
+  zCertificationItem,
+} from '@/integrations/api/generated/zod.gen';
 
 export const MAX_SAVED_RECORDS = 500;
 
@@ -16,7 +20,8 @@ export const savedRecordSchema = z.object({
   certId: z.string(),
   savedAt: z.iso.datetime(),
   note: z.string(),
-  snapshot: zCertificationDetail,
+  // A category from a newer app version must not cost the user the record and its note.
+  snapshot: zCertificationDetail.extend({ category: zCategory.catch('other') }),
   isListed: z.boolean(),
   /** The state that the user last saw on Detail. */
   seenState: recordStateSchema,

@@ -7,9 +7,8 @@ import {
 } from '@/test/builders/certification';
 
 import { defineScene } from './defineScene';
-import { PHONE, seedSavedItems } from './savedFixtures';
+import { PHONE, seedSavedItems, stubApiReply } from './savedFixtures';
 import { disconnectApi, failApi, stallApi } from '../support/api';
-import { API_URL } from '../support/servers';
 
 const EXPIRED = { status: 'changed', statusReason: 'expired' };
 const RECALL = buildRecall({
@@ -70,9 +69,7 @@ const RECORDS = {
 };
 
 async function openDetail(page: Page, record) {
-  await page.route(`${API_URL}/certifications/${record.id}`, (route) =>
-    route.fulfill({ json: record }),
-  );
+  await stubApiReply(page, `/certifications/${record.id}`, record);
   await page.goto(`/certifications/${record.id}`);
   await page.getByText(record.certNumber).first().waitFor();
 }

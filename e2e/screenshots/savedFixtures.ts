@@ -6,7 +6,7 @@ import { createSavedRecord } from '@/domain/saved/savedRecord';
 import { buildCertificationDetail } from '@/test/builders/certification';
 import { buildCompany } from '@/test/builders/company';
 
-import { editApiReply } from '../support/api';
+import { API_URL } from '../support/servers';
 import { seedStore } from '../support/storage';
 
 export const PHONE = buildCertificationDetail({
@@ -61,8 +61,11 @@ export async function seedSavedItems(page: Page) {
     records: [{ ...phone, note: '출시 가격 확인하기' }, ...otherRecords],
   });
   await seedStore(page, 'saved-companies', { companies });
-  await editApiReply(page, '/certifications?id=', () => ({
-    items: [PHONE, { ...CHARGER, status: 'cancelled', statusReason: 'revoked' }],
-  }));
-  await editApiReply(page, '/companies?id=', () => ({ items: COMPANIES }));
+  const cancelledCharger = { ...CHARGER, status: 'cancelled', statusReason: 'revoked' };
+  await stubApiReply(page, '/certifications?id=*', { items: [PHONE, cancelledCharger] });
+  await stubApiReply(page, '/companies?id=*', { items: COMPANIES });
+}
+
+export async function stubApiReply(page: Page, pathGlob: string, json: object) {
+  await page.route(`${API_URL}${pathGlob}`, (route) => route.fulfill({ json }));
 }

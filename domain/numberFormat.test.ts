@@ -1,0 +1,21 @@
+import { formatCompactCount, formatCount, formatPercent } from './numberFormat';
+
+it('groups the digits of a count', () => {
+  expect(formatCount(1_874_302)).toBe('1,874,302');
+});
+
+it.each([
+  [9_999, 'ko', '9,999'],
+  [10_000, 'ko', '1만'],
+  [79_400, 'ko', '7.9만'],
+  [1_061_000, 'ko', '106만'],
+  [79_400, 'en', '79K'],
+  [999_700, 'en', '1M'],
+  [1_061_000, 'en', '1.1M'],
+])('abbreviates %i in %s as %s', (count, language, expectedText) => {
+  expect(formatCompactCount(count, language)).toBe(expectedText);
+});
+
+it('writes a whole percentage with one decimal', () => {
+  expect(formatPercent(25)).toBe('25.0%');
+});

@@ -1,0 +1,16 @@
+import { MESSAGES } from '.';
+
+/** A message function is represented by its source, which contains its text. */
+function listTexts(messages) {
+  return typeof messages === 'object'
+    ? Object.values(messages).flatMap(listTexts)
+    : [String(messages)];
+}
+
+it('has no Korean in the English messages', () => {
+  expect(listTexts(MESSAGES.en).filter((text) => /[가-힣]/.test(text))).toEqual([]);
+});
+
+it('never calls a product safe or uncertified', () => {
+  expect(listTexts(MESSAGES.en).filter((text) => /\b(safe|uncertified)\b/i.test(text))).toEqual([]);
+});
