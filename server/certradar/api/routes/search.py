@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy.orm import Session
 
 from certradar.api.context import Context
+from certradar.api.schemas.common import ErrorReply
 from certradar.api.schemas.search import (
     SearchCount,
     SearchCountBatch,
@@ -75,7 +76,7 @@ def count_search_results(
         return _count_results(session, criteria, context.get_today())
 
 
-@router.post("/search/counts")
+@router.post("/search/counts", responses={400: {"model": ErrorReply}, 413: {}})
 def count_search_batch(context: Context, batch: SearchCountBatchRequest) -> SearchCountBatch:
     today = context.get_today()
     with context.session_factory() as session:

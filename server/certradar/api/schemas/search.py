@@ -9,7 +9,6 @@ from certradar.api.schemas.certifications import CertificationItem, Certificatio
 from certradar.api.schemas.common import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, ApiModel, ParameterText
 from certradar.api.schemas.companies import CompanyItem
 from certradar.api.schemas.recalls import RecallItem
-from certradar.domain.count_deltas import UNKNOWN_COUNTRY
 from certradar.domain.enums import Category, Source, Status
 from certradar.domain.periods import DateRange, Period, get_period_range
 from certradar.domain.search.cursors import CompanyCursor, RecordCursor
@@ -47,9 +46,7 @@ class SearchCriteria(ApiModel):
         return SearchFilters(
             source=self.source,
             categories=tuple(dict.fromkeys(self.category)),
-            country_codes=tuple(
-                None if key == UNKNOWN_COUNTRY else key for key in dict.fromkeys(self.country)
-            ),
+            country_keys=tuple(dict.fromkeys(self.country)),
             status=self.status,
             company_id=self.company_id,
             date_range=DateRange(

@@ -6,11 +6,11 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certradar.database.models.base import Base, KeyText
-from certradar.database.models.search_columns import CompanySearchColumns, build_token_index
+from certradar.database.models.search_columns import SearchColumns, build_token_index
 from certradar.domain.enums import CompanyScope, Source
 
 
-class Company(CompanySearchColumns, Base):
+class Company(SearchColumns, Base):
     __tablename__ = "companies"
     __table_args__ = (Index(None, "total_count", "id"), build_token_index("companies"))
 

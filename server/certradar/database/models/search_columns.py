@@ -5,12 +5,12 @@ from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 
-class CompanySearchColumns:
+class SearchColumns:
     search_text: Mapped[str] = mapped_column(deferred=True, sort_order=1)
     search_tokens: Mapped[str] = mapped_column(TSVECTOR, deferred=True, sort_order=1)
 
 
-class CertificationSearchColumns(CompanySearchColumns):
+class CertificationSearchColumns(SearchColumns):
     number_key: Mapped[str] = mapped_column(index=True, deferred=True)
 
 

@@ -1,15 +1,14 @@
-"""Finds the records that meet a condition, newest first, without sorting all of them."""
+"""Lists and counts the records that meet a condition."""
 
 from datetime import date
 from functools import cached_property
 
-from sqlalchemy import Text, func, literal, select, true, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from certradar.database.certifications import NEWEST_FIRST
 from certradar.database.models import Certification
-from certradar.database.search.conditions import match_condition, match_tokens
+from certradar.database.search.statements import Selection, select_ids, select_ids_by_window
 from certradar.domain.periods import DateRange
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
@@ -19,10 +18,10 @@ from certradar.domain.search.windows import list_window_queries
 
 
 class RecordFinder:
-    """Runs the searches of one request."""
+    """Serves one request, whose searches share one reading of the stored date range."""
 
     def __init__(self, session: Session) -> None:
-        self.session = session
+        self._session = session
 
     def list_records(
         self,
@@ -31,73 +30,33 @@ class RecordFinder:
         limit: int,
         after: RecordCursor | None = None,
     ) -> list[Certification]:
-        ids = self._select_ids(condition, filters, limit, after, is_ordered=True)
+        ids = self._select_ids(Selection(condition, filters, limit, is_ordered=True, after=after))
         statement = select(Certification).where(Certification.id.in_(ids)).order_by(*NEWEST_FIRST)
-        return list(self.session.scalars(statement))
+        return list(self._session.scalars(statement))
 
     def count_records(self, condition: Condition, filters: SearchFilters, limit: int) -> int:
-        ids = self._select_ids(condition, filters, limit, None, is_ordered=False)
-        return self.session.execute(select(func.count()).select_from(ids.subquery())).scalar_one()
+        ids = self._select_ids(Selection(condition, filters, limit, is_ordered=False))
+        return self._session.execute(select(func.count()).select_from(ids.subquery())).scalar_one()
 
-    def _select_ids(self, condition, filters, limit, after, *, is_ordered):
-        rows = select(Certification.id, Certification.cert_date).where(
-            match_condition(Certification.search_text, condition)
+    def _select_ids(self, selection: Selection) -> Select[str]:
+        token_query = intersect_queries(
+            [build_token_query(selection.condition), build_filter_query(selection.filters)]
         )
-        text_query = build_token_query(condition)
-        token_query = intersect_queries([text_query, build_filter_query(filters)])
-        has_tags = filters.source or filters.status or filters.categories or filters.country_codes
-        if filters.discovered_after or not (text_query or has_tags):
-            if filters.company_id:
-                rows = rows.where(Certification.company_id == filters.company_id)
-            if filters.discovered_after:
-                rows = rows.where(Certification.discovered_at > filters.discovered_after)
-            if text_query or has_tags:
-                rows = rows.where(match_tokens(Certification.search_tokens, token_query))
-            return _limit(rows.subquery(), filters, limit, after, is_ordered)
-        stored = self._stored_dates
-        dates = DateRange(
-            max(stored.start, filters.date_range.start),
-            min(stored.end, filters.date_range.end, after.cert_date if after else date.max),
-        )
-        windows = (
-            func.unnest(literal(list_window_queries(dates), ARRAY(Text)))
-            .table_valued("token_query", with_ordinality="position")
-            .render_derived("windows")
-        )
-        rows = (
-            rows.where(
-                match_tokens(Certification.search_tokens, windows.c.token_query),
-                match_tokens(Certification.search_tokens, token_query),
-            )
-            .correlate(windows)
-            .offset(0)
-            .lateral()
-        )
-        matches = _limit(rows, filters, limit, after, is_ordered).lateral()
-        return (
-            select(matches.c.id)
-            .join_from(windows, matches, true())
-            .order_by(windows.c.position)
-            .limit(limit)
+        # Recent discoveries are few and can have any date, so their own index beats the windows.
+        if token_query is None or selection.filters.discovered_after:
+            return select_ids(selection, token_query)
+        window_queries = list_window_queries(self._get_searched_range(selection))
+        return select_ids_by_window(selection, token_query, window_queries)
+
+    def _get_searched_range(self, selection: Selection) -> DateRange:
+        stored, requested = self._stored_range, selection.filters.date_range
+        cursor_date = selection.after.cert_date if selection.after else date.max
+        return DateRange(
+            max(stored.start, requested.start), min(stored.end, requested.end, cursor_date)
         )
 
     @cached_property
-    def _stored_dates(self) -> DateRange:
+    def _stored_range(self) -> DateRange:
         statement = select(func.min(Certification.cert_date), func.max(Certification.cert_date))
-        start, end = self.session.execute(statement).one()
+        start, end = self._session.execute(statement).one()
         return DateRange(start or date.max, end or date.min)
-
-
-def _limit(rows, filters, limit, after, is_ordered):
-    statement = select(rows.c.id).where(
-        rows.c.cert_date.between(filters.date_range.start, filters.date_range.end)
-    )
-    if filters.excluded_ids:
-        statement = statement.where(rows.c.id.not_in(filters.excluded_ids))
-    if after:
-        statement = statement.where(
-            tuple_(rows.c.cert_date, rows.c.id) < (after.cert_date, after.id)
-        )
-    if is_ordered:
-        statement = statement.order_by(rows.c.cert_date.desc(), rows.c.id.desc())
-    return statement.limit(limit)

@@ -1,13 +1,11 @@
 """Brands, and the company names under which the agencies list them."""
 
+import re
 from functools import cache
 
 from pydantic import BaseModel
 
-from certradar.domain.companies import normalize_company_name
 from certradar.domain.data_files import load_data_file
-from certradar.domain.search.tokens import FIELD_SEPARATOR
-from certradar.domain.text import normalize_text
 
 _WILDCARD = "*"
 
@@ -18,17 +16,12 @@ class Brand(BaseModel, extra="forbid", frozen=True):
     is_electronics: bool
 
     @property
-    def main_company_name(self) -> str:
-        return self.companies[0].removesuffix(_WILDCARD)
+    def key(self) -> str:
+        return f"brand:{self.names[0]}"
 
-    def list_patterns(self) -> list[str]:
-        """Return `companies` as substrings of a search text, anchored to the ends of a name."""
-        return [
-            FIELD_SEPARATOR + normalize_text(company.removesuffix(_WILDCARD))
-            if company.endswith(_WILDCARD)
-            else _enclose_name(normalize_company_name(company))
-            for company in self.companies
-        ]
+    @property
+    def main_company_name(self) -> str:
+        return self.companies[0].strip(_WILDCARD)
 
 
 @cache
@@ -40,16 +33,23 @@ def load_brands() -> list[Brand]:
     ]
 
 
+def find_brand(normalized_company_name: str) -> Brand | None:
+    match = _compile_company_pattern().fullmatch(normalized_company_name)
+    return load_brands()[match.lastindex - 1] if match and match.lastindex else None
+
+
 def is_major_brand(normalized_company_name: str) -> bool:
     """Tell whether the company belongs to one of the electronics brands."""
-    return _enclose_name(normalized_company_name).startswith(_get_electronics_patterns())
+    brand = find_brand(normalized_company_name)
+    return brand is not None and brand.is_electronics
 
 
 @cache
-def _get_electronics_patterns() -> tuple[str, ...]:
-    brands = [brand for brand in load_brands() if brand.is_electronics]
-    return tuple(pattern for brand in brands for pattern in brand.list_patterns())
+def _compile_company_pattern() -> re.Pattern[str]:
+    """Return a pattern of normalized company names, with one group per brand."""
+    groups = ("|".join(map(_translate_company, brand.companies)) for brand in load_brands())
+    return re.compile("|".join(f"({group})" for group in groups))
 
 
-def _enclose_name(normalized_name: str) -> str:
-    return FIELD_SEPARATOR + normalized_name + FIELD_SEPARATOR
+def _translate_company(company: str) -> str:
+    return ".*".join(re.sub(r"\W", "", part) for part in company.casefold().split(_WILDCARD))

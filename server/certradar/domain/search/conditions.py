@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-from certradar.domain.enums import Category
-
 
 @dataclass(frozen=True, slots=True)
 class Substring:
@@ -35,8 +33,10 @@ class ModelIn:
 
 
 @dataclass(frozen=True, slots=True)
-class InCategory:
-    category: Category
+class Tagged:
+    """The record has the category, or the brand key, `value`."""
+
+    value: str
 
 
 @dataclass(frozen=True, slots=True)
@@ -54,7 +54,7 @@ class Not:
     condition: "Condition"
 
 
-Condition = Substring | ProductSubstring | Completion | ModelIn | InCategory | AllOf | AnyOf | Not
+Condition = Substring | ProductSubstring | Completion | ModelIn | Tagged | AllOf | AnyOf | Not
 
 
 def require_all(*conditions: Condition) -> Condition:

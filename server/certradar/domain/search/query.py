@@ -1,7 +1,7 @@
 """Turns typed text into the conditions that a record or a company must meet."""
 
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from certradar.domain.search.conditions import (
     AllOf,
@@ -43,7 +43,10 @@ def choose_query(
     """Read `text` as typed, unless that has no match and its last syllable may be incomplete."""
     query = parse_query(text, vocabulary)
     incomplete_query = parse_incomplete_query(text, vocabulary)
-    return query if incomplete_query is None or has_match(query.condition) else incomplete_query
+    if incomplete_query is None or has_match(query.condition):
+        return query
+    added_terms = dict.fromkeys([*query.added_terms, *incomplete_query.added_terms])
+    return replace(incomplete_query, added_terms=tuple(added_terms))
 
 
 def parse_query(text: str, vocabulary: Vocabulary) -> TextQuery:
@@ -60,7 +63,7 @@ def parse_incomplete_query(text: str, vocabulary: Vocabulary) -> TextQuery | Non
     completions = list_completions(typed_text[-1:])
     if not completions:
         return None
-    *complete_words, last_word = words = typed_text.split()
+    *complete_words, last_word = words = typed_text.split(" ")
     expanded = expand_words(complete_words, vocabulary)
     endings = [Completion(last_word[:-1] + start, syllables) for start, syllables in completions]
     names = [expand_words([name], vocabulary) for name in _complete_name(endings, vocabulary)]
@@ -76,7 +79,7 @@ def _complete_name(endings: list[Completion], vocabulary: Vocabulary) -> list[st
     names = [
         name
         for ending in endings
-        if ending.text
+        if len(ending.text) >= MIN_QUERY_LENGTH
         for name in vocabulary
         if name.startswith(ending.text)
         and name != ending.text
@@ -87,7 +90,8 @@ def _complete_name(endings: list[Completion], vocabulary: Vocabulary) -> list[st
 
 def list_highlight_terms(query: TextQuery) -> list[str]:
     """Return the normalized strings that a match of `query` may contain."""
-    return list(dict.fromkeys(filter(None, _iterate_texts(query.condition))))
+    texts = [*_iterate_texts(query.condition), *map(normalize_text, query.added_terms)]
+    return list(dict.fromkeys(filter(None, texts)))
 
 
 def _iterate_texts(condition: Condition) -> Iterator[str]:

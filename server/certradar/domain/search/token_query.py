@@ -11,11 +11,11 @@ from certradar.domain.search.conditions import (
     AnyOf,
     Completion,
     Condition,
-    InCategory,
     ModelIn,
     Not,
     ProductSubstring,
     Substring,
+    Tagged,
 )
 from certradar.domain.search.tokens import (
     MODEL_SEPARATOR,
@@ -42,11 +42,13 @@ def build_token_query(condition: Condition) -> TokenQuery:
             return _build_substring_query(text, PRODUCT_PREFIX)
         case Completion(text, next_characters):
             endings = (text[-1:] + character for character in next_characters)
-            return intersect_queries([_build_substring_query(text), build_any_token_query(endings)])
+            return intersect_queries(
+                [_build_substring_query(text), _build_any_token_query(endings)]
+            )
         case ModelIn(models):
             return _build_substring_query(MODEL_SEPARATOR + models[0])
-        case InCategory(category):
-            return build_any_token_query([build_tag(category)])
+        case Tagged(value):
+            return build_tag_query([value])
         case AllOf(conditions):
             return intersect_queries(map(build_token_query, conditions[:MAX_INDEXED_WORD_COUNT]))
         case AnyOf(conditions):
@@ -55,12 +57,17 @@ def build_token_query(condition: Condition) -> TokenQuery:
             return None
 
 
-def build_any_token_query(tokens: Iterable[str]) -> str:
-    return f"({quote_tokens(tokens, '|')})"
+def build_tag_query(values: Iterable[str]) -> str:
+    """Return the tsquery of the records that are tagged with any of `values`."""
+    return _build_any_token_query(map(build_tag, values))
 
 
 def intersect_queries(queries: Iterable[TokenQuery]) -> TokenQuery:
     return "&".join(filter(None, queries)) or None
+
+
+def _build_any_token_query(tokens: Iterable[str]) -> str:
+    return f"({quote_tokens(tokens, '|')})"
 
 
 def _unite_queries(queries: list[TokenQuery]) -> TokenQuery:
@@ -69,11 +76,11 @@ def _unite_queries(queries: list[TokenQuery]) -> TokenQuery:
 
 def _build_substring_query(text: str, prefix: str = "") -> TokenQuery:
     if len(text) < 2:
-        return build_any_token_query([text]) if list_unigrams(text) else None
+        return _build_any_token_query([text]) if list_unigrams(text) else None
     ngrams = list_ngrams(text)
     if not list_unigrams(text[-2:]):
         # In a record, the last pair of `text` may start a trigram with any next character.
         pair = ngrams.pop()
         if not ngrams:
-            return build_any_token_query(prefix + pair + end for end in ["", *TRIGRAM_ALPHABET])
+            return _build_any_token_query(prefix + pair + end for end in ["", *TRIGRAM_ALPHABET])
     return quote_tokens((prefix + ngram for ngram in ngrams), "&")

@@ -7,7 +7,6 @@ fields and kinds of token.
 import re
 import string
 from collections.abc import Iterable
-from datetime import date
 
 MODEL_SEPARATOR = "\t"
 FIELD_SEPARATOR = "\n"
@@ -30,13 +29,9 @@ def list_unigrams(text: str) -> list[str]:
     return _UNIGRAM.findall(text)
 
 
-def build_tag(value: str | int | None) -> str:
-    """Return the token of a source, category, country, status, company id or year."""
+def build_tag(value: str) -> str:
+    """Return the token of a source, category, country, status, company, brand, month or year."""
     return f"-{value}"
-
-
-def build_month_tag(day: date) -> str:
-    return build_tag(f"{day.year}.{day.month}")
 
 
 def quote_tokens(tokens: Iterable[str], separator: str) -> str:

@@ -12,11 +12,10 @@ from certradar.domain.enums import Category
 from certradar.domain.search.brands import Brand, load_brands
 from certradar.domain.search.conditions import (
     Condition,
-    InCategory,
     ProductSubstring,
     Substring,
+    Tagged,
     require_all,
-    require_any,
 )
 from certradar.domain.search.tokens import MODEL_SEPARATOR
 from certradar.domain.text import normalize_text
@@ -53,7 +52,7 @@ class _Synonyms(BaseModel, extra="forbid"):
     category_names: dict[Category, tuple[str, ...]]
 
     def expand_category(self, category: Category) -> Expansion:
-        return Expansion(self.category_names[category][0], InCategory(category))
+        return Expansion(self.category_names[category][0], Tagged(category))
 
 
 @cache
@@ -78,7 +77,7 @@ def _index_entries(entries: list[_Entry]) -> Vocabulary:
 
 
 def _expand_brand(brand: Brand) -> Expansion:
-    return Expansion(brand.main_company_name, require_any(*map(Substring, brand.list_patterns())))
+    return Expansion(brand.main_company_name, Tagged(brand.key))
 
 
 def _list_brand_entries() -> list[_Entry]:

@@ -4,26 +4,24 @@ from datetime import date
 
 from more_itertools import split_into
 
+from certradar.domain.months import list_months
 from certradar.domain.periods import DateRange
-from certradar.domain.search.token_query import build_any_token_query
-from certradar.domain.search.tokens import build_month_tag, build_tag
+from certradar.domain.search.token_query import build_tag_query
 
-# A frequent term fills its page in the first small window. A rare one needs few, large windows.
+# A frequent term fills its page in the first, small window. A rare one needs few, large windows.
 _WINDOW_MONTH_COUNTS = (1, 2, 4, 8, None)
 
 
 def list_window_queries(date_range: DateRange) -> list[str]:
     """Cover `date_range` newest first: its last two years in runs of months, then year by year."""
-    first_monthly_year = max(date_range.start.year, date_range.end.year - 1)
-    month_tags = [
-        build_month_tag(date(year, month, 1))
-        for year in range(date_range.end.year, first_monthly_year - 1, -1)
-        for month in range(12, 0, -1)
-        if date_range.start.replace(day=1) <= date(year, month, 1) <= date_range.end
-    ]
-    years = range(first_monthly_year - 1, date_range.start.year - 1, -1)
+    start, end = date_range.start, date_range.end
+    if start > end:
+        return []
+    first_monthly_year = max(start.year, end.year - 1)
+    months = list_months(max(start, date(first_monthly_year, 1, 1)), end)
+    years = range(start.year, first_monthly_year)
     windows = [
-        *split_into(month_tags, _WINDOW_MONTH_COUNTS),
-        *([build_tag(year)] for year in years),
+        *split_into(reversed(months), _WINDOW_MONTH_COUNTS),
+        *([str(year)] for year in reversed(years)),
     ]
-    return [build_any_token_query(tags) for tags in windows if tags]
+    return [build_tag_query(window) for window in windows if window]

@@ -4,6 +4,8 @@ import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
+import regex
+
 from certradar.domain.search.conditions import Condition, Substring, require_all, require_any
 from certradar.domain.search.vocabulary import Vocabulary
 from certradar.domain.text import normalize_text
@@ -20,7 +22,8 @@ class ExpandedWords:
 
 def split_words(text: str) -> list[str]:
     """Return the normalized words of `text`. Joined, they equal `normalize_text(text)`."""
-    return list(filter(None, map(normalize_text, unicodedata.normalize("NFKC", text).split())))
+    words = regex.split(r"\p{White_Space}", unicodedata.normalize("NFKC", text))
+    return list(filter(None, map(normalize_text, words)))
 
 
 def expand_words(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:

@@ -1,0 +1,114 @@
+import unicodedata
+
+import pytest
+
+
+@pytest.mark.parametrize(
+    "q", ["sm s938", "ＳＭ－Ｓ９３８Ｎ", "s938", "SM–S938", "S9\u200b38", "8n"]
+)
+def test_model_matches_whatever_the_case_width_spaces_and_dashes(
+    find_values, create_certification, q
+):
+    create_certification(model_name="SM-S938N")
+
+    assert find_values("modelName", q) == ["SM-S938N"]
+
+
+def test_decomposed_hangul_matches(find_values, create_certification):
+    create_certification(product_name="전기충전기")
+
+    assert find_values("productName", unicodedata.normalize("NFD", "충전")) == ["전기충전기"]
+
+
+@pytest.mark.parametrize(
+    ("values", "q"),
+    [
+        ({"company_name": "(주)한빛전자"}, "한빛"),
+        ({"manufacturer": "Aurora International"}, "aurora"),
+        ({"derived_models": ("NT961XGK", "NT965XGK")}, "NT961XGK"),
+        ({"cert_number": "HU071127-20014A"}, "071127-2001"),
+    ],
+)
+def test_every_searched_field_matches(find_values, create_certification, values, q):
+    record = create_certification(**values)
+
+    assert find_values("id", q) == [record.id]
+
+
+def test_every_word_must_match_in_some_field(find_values, create_certification):
+    create_certification(company_name="한빛전자", product_name="선풍기", model_name="BOTH")
+    create_certification(company_name="한빛전자", product_name="가습기", model_name="COMPANY")
+    create_certification(company_name="누리전자", product_name="선풍기", model_name="PRODUCT")
+
+    assert find_values("modelName", "선풍기 한빛") == ["BOTH"]
+
+
+@pytest.mark.parametrize("q", ["한빛 요", "한빛 q", "q 7"])
+def test_word_of_one_character_narrows_the_results(find_values, create_certification, q):
+    create_certification(company_name="한빛", product_name="전기요", model_name="7Q")
+    create_certification(company_name="한빛", product_name="선풍기", model_name="7A")
+
+    assert find_values("modelName", q) == ["7Q"]
+
+
+def test_one_word_does_not_match_across_two_fields(find_values, create_certification):
+    create_certification(product_name="선풍기", model_name="바람")
+
+    assert find_values("id", "기바") == []
+
+
+def test_text_with_the_same_bigrams_in_another_order_does_not_match(
+    find_values, create_certification
+):
+    create_certification(product_name="나다 가나")
+
+    assert find_values("id", "가나다") == []
+
+
+@pytest.mark.parametrize("model_name", ["A%B", "A_B", "A\\B", "A'B", "A&B", "A:*", "(A|B)"])
+def test_pattern_characters_are_literal(find_values, create_certification, model_name):
+    create_certification(model_name=model_name)
+    create_certification(model_name="AXB")
+
+    assert find_values("modelName", model_name) == [model_name]
+
+
+@pytest.mark.parametrize("q", ["a", "--", "a -", "\u200b"])
+def test_query_under_two_normalized_characters_matches_nothing(
+    find_values, create_certification, q
+):
+    create_certification(model_name="A--1")
+
+    assert find_values("id", q) == []
+
+
+@pytest.mark.parametrize("q", ["", "  "])
+def test_blank_query_lists_every_record(find_values, create_certification, q):
+    record = create_certification()
+
+    assert find_values("id", q) == [record.id]
+
+
+def test_last_of_thousands_of_derived_models_matches(find_values, create_certification):
+    record = create_certification(derived_models=tuple(f"XK-{index}-KR" for index in range(5000)))
+
+    assert find_values("id", "XK-4999-KR") == [record.id]
+
+
+def test_ninth_word_must_match_too(find_values, create_certification):
+    create_certification(model_name="aa bb cc dd ee ff gg hh ii")
+    create_certification(model_name="aa bb cc dd ee ff gg hh")
+
+    assert find_values("modelName", "aa bb cc dd ee ff gg hh ii") == ["aa bb cc dd ee ff gg hh ii"]
+
+
+def test_changed_record_matches_by_its_new_text_only(find_values, create_certification):
+    create_certification(cert_number="HU071127-20014A", model_name="OLD-1")
+    create_certification(cert_number="HU071127-20014A", model_name="NEW-1")
+
+    assert find_values("modelName", "new") == ["NEW-1"]
+    assert find_values("modelName", "old") == []
+
+
+def test_empty_database_has_no_results(find_values):
+    assert find_values("id", "충전") == []
