@@ -35,20 +35,18 @@ export function RegistrationsCard({ title, buckets, filters, summary }: Props): 
   const splitText =
     !filters.source &&
     joinPhrases([`RRA ${formatCount(split.rra)}`, `KC ${formatCount(split.kc)}`]);
-  const recordsButton = bucket && total > 0 && (
+  const accessory = bucket ? (
     <TextButton
       label={charts.viewRecords}
       onPress={() => openResults({ ...filters, dateRange: bucket.dateRange })}
     />
+  ) : (
+    summary.accessory
   );
 
   return (
     <Card testID="registrations-card">
-      <ChartReadout
-        key={summary.label}
-        label={label}
-        accessory={bucket ? recordsButton : summary.accessory}
-      >
+      <ChartReadout key={summary.label} label={label} accessory={total > 0 && accessory}>
         <Text variant="figure">{common.recordCount(total)}</Text>
         {!bucket && summary.badge ? summary.badge : <Text variant="small">{splitText}</Text>}
       </ChartReadout>

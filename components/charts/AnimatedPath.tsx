@@ -31,7 +31,7 @@ function useTransitionValue<Value extends AnimatableValue>(
   return value;
 }
 
-type Props<Geometry> = Pick<PathProps, 'fill' | 'stroke' | 'strokeWidth' | 'testID'> & {
+type Props<Geometry> = Pick<PathProps, 'fill' | 'stroke' | 'strokeWidth'> & {
   geometry: Geometry;
   /** Where the entrance starts. Its arrays must be as long as those of every later `geometry`. */
   initialGeometry: Geometry;

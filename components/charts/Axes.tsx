@@ -40,11 +40,9 @@ export function ValueAxis({ ticks }: { ticks: readonly number[] }): ReactElement
 /** Shows as many of `labels` as fit. */
 export function TimeAxis({ labels }: { labels: readonly AxisLabel[] }): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.control);
-  // A label can extend into the padding of the card.
-  const metrics = { characterWidth: CHARACTER_WIDTH * fontScale, minX: -SPACING.lg };
   return (
     <View aria-hidden style={styles.timeAxis}>
-      {selectAxisLabels(labels, metrics).map(({ text, x }) => (
+      {selectAxisLabels(labels, CHARACTER_WIDTH * fontScale).map(({ text, x }) => (
         <AxisText key={x} align="center" style={[styles.timeLabel, { left: x }]}>
           {text}
         </AxisText>

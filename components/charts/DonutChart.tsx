@@ -38,7 +38,7 @@ export function DonutChart({
         slices.map(({ count }) => count),
         diameter / 2,
       ),
-    [slices],
+    [slices, diameter],
   );
   return (
     <ChartTouchArea
@@ -53,7 +53,6 @@ export function DonutChart({
         {arcs.map((arc, index) => (
           <AnimatedPath
             key={index}
-            testID="slice"
             geometry={arc}
             initialGeometry={{ ...arc, startTurn: 1, endTurn: 1 }}
             buildPath={buildArcPath}

@@ -34,7 +34,6 @@ export function SeriesLine({ values, color, plot, hasArea }: Props): ReactElemen
       )}
       <AnimatedPath
         {...shape}
-        testID="line"
         buildPath={buildLinePath}
         fill="none"
         stroke={color}

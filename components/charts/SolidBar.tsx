@@ -11,9 +11,10 @@ type Props = {
 };
 
 export function SolidBar({ color, ratio = 1 }: Props): ReactElement {
-  return <View style={[styles.bar, { width: `${ratio * 100}%`, backgroundColor: color }]} />;
+  const minWidth = ratio > 0 ? SIZES.bar : 0;
+  return (
+    <View style={[styles.bar, { width: `${ratio * 100}%`, minWidth, backgroundColor: color }]} />
+  );
 }
 
-const styles = StyleSheet.create({
-  bar: { minWidth: SIZES.bar, height: SIZES.bar, borderRadius: RADII.round },
-});
+const styles = StyleSheet.create({ bar: { height: SIZES.bar, borderRadius: RADII.round } });

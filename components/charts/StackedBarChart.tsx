@@ -40,7 +40,6 @@ function Bars({ splits, plot, selectedIndex }: BarsProps): ReactElement[] {
     SEGMENTS.map(({ source, color }) => (
       <AnimatedPath
         key={`${source}-${index}`}
-        testID={`${source}-bar`}
         geometry={bar[source]}
         initialGeometry={{ ...bar[source], y: plot.height, height: 0 }}
         buildPath={buildRectanglePath}

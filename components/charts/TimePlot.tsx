@@ -105,7 +105,7 @@ export function TimePlot({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginTop: SPACING.md },
+  row: { flexDirection: 'row', marginTop: SPACING.lg },
   plot: { flex: 1, height: CHART_SIZES.plotHeight },
   emptyMessage: { marginTop: SPACING.xl },
 });

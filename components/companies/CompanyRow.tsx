@@ -15,6 +15,8 @@ import { joinPhrases } from '@/domain/phrases';
 import type { TextRange } from '@/domain/textRanges';
 import type { CompanyItem } from '@/integrations/api/generated';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Props = {
   company: Pick<CompanyItem, 'name' | 'totalCount' | 'lastCertDate'>;
   onPress: () => void;
@@ -34,9 +36,11 @@ export function CompanyRow({
 }: Props): ReactElement {
   const messages = useMessages();
   const { formatRelativeDate } = useFormatters();
+  const latestRecord = messages.company.latestRecord(formatRelativeDate(company.lastCertDate));
+  // A summary that needs two lines breaks between its phrases.
   const summary = joinPhrases([
     messages.common.recordCount(company.totalCount),
-    messages.company.latestRecord(formatRelativeDate(company.lastCertDate)),
+    latestRecord.replaceAll(' ', NO_BREAK_SPACE),
   ]);
   return (
     <Pressable

@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { DebouncedSearchField } from '@/components/search/DebouncedSearchField';
 import { CardList } from '@/components/ui/CardList';
-import { ErrorStateView } from '@/components/ui/ErrorStateView';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
@@ -17,7 +15,7 @@ import { parseQuery } from '@/domain/search/search';
 import { loadNextPage } from '@/hooks/loadNextPage';
 import { useCompanyList } from '@/hooks/useCompanyList';
 
-import { CompanyListSkeleton } from './CompanyListSkeleton';
+import { CompanyListState } from './CompanyListState';
 import { CompanyRow } from './CompanyRow';
 
 type Props = {
@@ -29,10 +27,7 @@ type Props = {
 
 /** A search field over the paged list of companies. */
 export function CompanySearch({ onSelect, excludedId, suggestions }: Props): ReactElement {
-  const {
-    common,
-    company: { list },
-  } = useMessages();
+  const { list } = useMessages().company;
   const [fieldText, setFieldText] = useState('');
   const [fieldKey, setFieldKey] = useState(0);
   const text = parseQuery(fieldText);
@@ -43,27 +38,6 @@ export function CompanySearch({ onSelect, excludedId, suggestions }: Props): Rea
   function clearField(): void {
     setFieldText('');
     setFieldKey(fieldKey + 1);
-  }
-
-  function renderEmptyState(): ReactElement {
-    if (query.error) return <ErrorStateView error={query.error} onRetry={query.refetch} />;
-    if (query.isPending || query.isPlaceholderData) return <CompanyListSkeleton />;
-    if (text)
-      return (
-        <StateView
-          icon="search-outline"
-          {...list.noMatch}
-          action={{ label: list.clearSearch, onPress: clearField }}
-        />
-      );
-    return (
-      <StateView
-        icon="business-outline"
-        tone="accent"
-        {...list.empty}
-        action={{ label: common.retry, onPress: () => query.refetch() }}
-      />
-    );
   }
 
   const header = (
@@ -100,7 +74,9 @@ export function CompanySearch({ onSelect, excludedId, suggestions }: Props): Rea
         )}
         header={header}
         footer={<PagedListFooter query={query} />}
-        emptyState={renderEmptyState()}
+        emptyState={
+          <CompanyListState query={query} hasSearchText={text !== ''} onClearSearch={clearField} />
+        }
         onEndReached={() => loadNextPage(query)}
         onRefresh={query.refetch}
       />

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openResults } from '@/components/navigation/searchLinks';
 import { Card } from '@/components/ui/Card';
 import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import type { Action } from '@/components/ui/TextButton';
+import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
 import { formatCount } from '@/domain/numberFormat';
@@ -17,10 +22,10 @@ export function CompanySummary({ company }: { company: CompanyItem }): ReactElem
   const messages = useMessages();
   const { formatDate } = useFormatters();
   const figures = [
-    { label: messages.charts.total, count: company.totalCount },
-    { label: 'RRA', count: company.rraCount },
-    { label: 'KC', count: company.kcCount },
-  ];
+    { source: null, count: company.totalCount },
+    { source: 'RRA', count: company.rraCount },
+    { source: 'KC', count: company.kcCount },
+  ] as const;
   return (
     <Card testID="company-summary" style={styles.card}>
       <View style={styles.heading}>
@@ -40,19 +45,32 @@ export function CompanySummary({ company }: { company: CompanyItem }): ReactElem
       </View>
       <Divider />
       <View style={styles.figures}>
-        {figures.map(({ label, count }) => (
-          <View
-            key={label}
-            accessible
-            accessibilityLabel={`${label} ${formatCount(count)}`}
-            style={styles.figure}
-          >
-            <Text variant="caption">{label}</Text>
-            <Text variant="section">{formatCount(count)}</Text>
-          </View>
+        {figures.map(({ source, count }) => (
+          <Figure
+            key={String(source)}
+            label={source ?? messages.charts.total}
+            count={count}
+            onPress={() => openResults({ company, source })}
+          />
         ))}
       </View>
     </Card>
+  );
+}
+
+function Figure({ label, count, onPress }: Action & { count: number }): ReactElement {
+  return (
+    <Pressable
+      accessibilityLabel={`${label} ${formatCount(count)}`}
+      onPress={onPress}
+      style={styles.figure}
+    >
+      <View style={styles.figureLabel}>
+        <Text variant="caption">{label}</Text>
+        <Icon name="chevron-forward" size="xs" />
+      </View>
+      <Text variant="section">{formatCount(count)}</Text>
+    </Pressable>
   );
 }
 
@@ -61,5 +79,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: SPACING.md },
   name: { flex: 1, justifyContent: 'center' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: '25%' },
+  figure: { flexGrow: 1, minWidth: '25%', minHeight: SIZES.touchTarget },
+  figureLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
 });

@@ -1,35 +1,95 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { SolidBar } from '@/components/charts/SolidBar';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { SIZES } from '@/constants/sizes';
+import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { joinPhrases } from '@/domain/phrases';
+import type { ComparedCompanies, ComparedCompany } from '@/hooks/useComparedCompanies';
 
 type Props = {
   label: string;
-  /** The left and the right cell, each with an accessibility label that includes `label`. */
-  children: ReactNode[];
+  companies: ComparedCompanies;
+  formatValue: (compared: ComparedCompany) => string;
+  /** Adds a bar per company, which grows from the centre. Returns its length, from 0 to 1. */
+  getBarRatio?: (compared: ComparedCompany) => number;
+  getPressHandler?: (compared: ComparedCompany) => (() => void) | undefined;
 };
 
-export function ComparisonRow({ label, children: [leftCell, rightCell] }: Props): ReactElement {
+/** One fact about both companies, with its label between their values. */
+export function ComparisonRow({
+  label,
+  companies,
+  formatValue,
+  getBarRatio,
+  getPressHandler,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const [first, second] = companies;
+
+  function renderValue(compared: ComparedCompany): ReactElement {
+    const value = formatValue(compared);
+    const onPress = getPressHandler?.(compared);
+    const cellProps = {
+      accessibilityLabel: joinPhrases([compared.company.name, label, value]),
+      style: styles.cell,
+      children: (
+        <Text
+          variant="rowText"
+          weight="bold"
+          color="textStrong"
+          align={compared === first ? 'left' : 'right'}
+        >
+          {value}
+        </Text>
+      ),
+    };
+    return onPress ? (
+      <Pressable onPress={onPress} {...cellProps} />
+    ) : (
+      <View accessible {...cellProps} />
+    );
+  }
+
   return (
-    <View testID="comparison-row" style={styles.row}>
-      <View style={styles.cell}>{leftCell}</View>
-      <Text aria-hidden variant="small" align="center" style={styles.label}>
-        {label}
-      </Text>
-      <View style={styles.cell}>{rightCell}</View>
+    <View testID="comparison-row">
+      <View style={styles.values}>
+        {renderValue(first)}
+        <Text aria-hidden variant="small" align="center" style={styles.label}>
+          {label}
+        </Text>
+        {renderValue(second)}
+      </View>
+      {getBarRatio && (
+        <View style={styles.bars}>
+          {companies.map((compared) => (
+            <View
+              key={compared.color}
+              style={[styles.track, compared === first && styles.firstTrack]}
+            >
+              <SolidBar color={compared.color} ratio={getBarRatio(compared)} />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
+const useStyles = createThemedStyles((colors) => ({
+  values: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  cell: { flex: 1, paddingVertical: SPACING.md },
+  label: { maxWidth: '40%' },
+  bars: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: SIZES.touchTarget,
+    marginTop: -SPACING.inlineGap,
+    marginBottom: SPACING.md,
+    pointerEvents: 'none',
   },
-  cell: { flex: 4 },
-  label: { flex: 3 },
-});
+  track: { flex: 1, borderRadius: RADII.round, backgroundColor: colors.inset },
+  firstTrack: { alignItems: 'flex-end' },
+}));

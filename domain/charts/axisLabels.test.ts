@@ -1,8 +1,10 @@
 import { selectAxisLabels } from './axisLabels';
 
+const CHARACTER_WIDTH = 10;
+
 function selectTexts(texts, { spacing, firstX = 100 }) {
   const labels = texts.map((text, index) => ({ text, x: firstX + index * spacing }));
-  return selectAxisLabels(labels, { characterWidth: 10, minX: 0 }).map(({ text }) => text);
+  return selectAxisLabels(labels, CHARACTER_WIDTH).map(({ text }) => text);
 }
 
 it('keeps every label when all fit', () => {
@@ -17,8 +19,17 @@ it('spaces labels by the longest one', () => {
   expect(selectTexts(['8', '9', '10'], { spacing: 15 })).toEqual(['8', '10']);
 });
 
-it('drops a label that would be cut off on the left', () => {
-  expect(selectTexts(['Jan', 'Feb'], { spacing: 50, firstX: 14 })).toEqual(['Feb']);
+it('moves the first label inside the left edge', () => {
+  const labels = [
+    { text: 'Jan', x: 0 },
+    { text: 'Feb', x: 45 },
+  ];
+
+  expect(selectAxisLabels(labels, CHARACTER_WIDTH)[0]).toEqual({ text: 'Jan', x: 15 });
+});
+
+it('drops the first label when moving it would overlap the second', () => {
+  expect(selectTexts(['Jan', 'Feb'], { spacing: 44, firstX: 0 })).toEqual(['Feb']);
 });
 
 it('keeps a single label', () => {

@@ -1,4 +1,5 @@
 import { createSavedCompany } from '@/domain/saved/savedCompany';
+import { getText } from '@/e2e/flows/actions';
 import { disconnectApi, editApiReply, failApi, fetchFromApi, stallApi } from '@/e2e/support/api';
 import { dragAcrossChart, scaleCounts } from '@/e2e/support/charts';
 import { seedStore } from '@/e2e/support/storage';
@@ -21,7 +22,7 @@ async function fetchLargestCompany() {
 
 async function openLargestCompany(page, expectedText) {
   await page.goto(`/companies/${(await fetchLargestCompany()).id}`);
-  await page.getByText(expectedText).waitFor();
+  await getText(page, expectedText).waitFor();
 }
 
 async function searchCompanies(page, text) {
@@ -126,7 +127,7 @@ defineScene('company-error', async ({ page, messages }) => {
 
 defineScene('company-not-found', async ({ page, messages }) => {
   await page.goto('/companies/unknown-id');
-  await page.getByText(messages.common.errors.notFound.title).waitFor();
+  await getText(page, messages.common.errors.notFound.title).waitFor();
 });
 
 defineScene('companies', async ({ page }) => {
@@ -145,17 +146,17 @@ defineScene('companies-no-match', ({ page }) => searchCompanies(page, 'zzqqxx'))
 defineScene('companies-empty', async ({ page, messages }) => {
   await editApiReply(page, '/companies', () => ({ items: [], nextCursor: null }));
   await page.goto('/companies');
-  await page.getByText(messages.company.list.empty.title).waitFor();
+  await getText(page, messages.company.list.empty.title).waitFor();
 });
 
 defineScene('companies-loading', async ({ page, messages }) => {
   await stallApi(page, '/companies');
   await page.goto('/companies');
-  await page.getByLabel(messages.common.loading).waitFor();
+  await page.getByRole('progressbar').waitFor();
 });
 
 defineScene('companies-offline', async ({ page, messages }) => {
   await disconnectApi(page);
   await page.goto('/companies');
-  await page.getByText(messages.common.errors.offline.title).waitFor();
+  await getText(page, messages.common.errors.offline.title).waitFor();
 });

@@ -1,4 +1,5 @@
 import { createSavedCompany } from '@/domain/saved/savedCompany';
+import { getText } from '@/e2e/flows/actions';
 import { disconnectApi, editApiReply, fetchFromApi, stallApi } from '@/e2e/support/api';
 import { dragAcrossChart, scaleCounts } from '@/e2e/support/charts';
 import { seedStore } from '@/e2e/support/storage';
@@ -9,7 +10,7 @@ import { defineScene } from './defineScene';
 async function openComparison(page, expectedText) {
   const [first, second] = (await fetchFromApi('/companies')).items;
   await page.goto(`/compare?first=${first.id}&second=${second.id}`);
-  await page.getByText(expectedText).waitFor();
+  await getText(page, expectedText).waitFor();
 }
 
 defineScene('compare', ({ page, messages }) => openComparison(page, messages.company.monthly), {
@@ -22,7 +23,7 @@ defineScene('compare-picker', async ({ page }) => {
     companies: otherCompanies.slice(-2).map((company) => createSavedCompany(company, new Date())),
   });
   await page.goto(`/compare?first=${first.id}`);
-  await page.getByText(otherCompanies[0].name).waitFor();
+  await getText(page, otherCompanies[0].name).waitFor();
 });
 
 defineScene('compare-month-selected', async ({ page, messages }) => {

@@ -25,6 +25,17 @@ describe('header', () => {
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
+
+  it('opens the records of one source from its count', async () => {
+    const apiClient = await renderCompany({ company: buildCompany({ kcCount: 12 }) });
+
+    await pressButton('KC 12');
+
+    expect(apiClient.searchCertifications.mock.lastCall[0]).toMatchObject({
+      companyId: 'company-1',
+      source: 'KC',
+    });
+  });
 });
 
 describe('mix', () => {
