@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict, fields
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from certradar.database.models import Recall, RecallNumber
@@ -37,7 +37,8 @@ def store_recalls(session: Session, recalls: Sequence[SourceRecall]) -> StoreCou
 
 def list_recalls(session: Session, cert_number: str, number_family: str | None) -> list[Recall]:
     """Return the recalls that name `cert_number` or its bare `number_family`, newest first."""
-    return _list_recalls_where(session, RecallNumber.match_number(cert_number, number_family))
+    conditions = RecallNumber.list_number_conditions(cert_number, number_family)
+    return _list_recalls_where(session, or_(*conditions))
 
 
 def list_family_recalls(session: Session, number_family: str) -> list[Recall]:

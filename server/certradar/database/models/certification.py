@@ -2,7 +2,7 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import Index, UniqueConstraint, exists, text
+from sqlalchemy import Index, UniqueConstraint, exists, or_, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from certradar.database.models.base import Base, KeyText
@@ -60,5 +60,6 @@ class Certification(CertificationSearchColumns, Base):
 
     # Evaluated on read, so the result is the same whether the record or its recall arrives first.
     is_recalled: Mapped[bool] = column_property(
-        exists().where(RecallNumber.match_number(cert_number, number_family))
+        # With OR inside one EXISTS, PostgreSQL would scan a small recall table for each record.
+        or_(*map(exists().where, RecallNumber.list_number_conditions(cert_number, number_family)))
     )

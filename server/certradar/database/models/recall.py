@@ -20,13 +20,13 @@ class RecallNumber(Base):
     number_family: Mapped[KeyText] = mapped_column(index=True)
 
     @classmethod
-    def match_number(
+    def list_number_conditions(
         cls,
         cert_number: SQLColumnExpression[str] | str,
         number_family: SQLColumnExpression[str | None] | str | None,
-    ) -> ColumnElement[bool]:
+    ) -> list[ColumnElement[bool]]:
         """Match `cert_number` or its bare `number_family`. Another revision is another product."""
-        return cls.cert_number.in_([func.upper(cert_number), number_family])
+        return [cls.cert_number == func.upper(cert_number), cls.cert_number == number_family]
 
 
 class Recall(Base):

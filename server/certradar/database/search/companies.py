@@ -44,9 +44,9 @@ def search_companies(
 def _list_companies(
     session: Session, condition: Condition, limit: int, after: CompanyCursor | None = None
 ) -> Sequence[Company]:
-    statement = select(Company).where(match_condition(Company, condition))
+    statement = select(Company).where(match_condition(Company.__table__, condition))
     if token_query := build_token_query(condition):
-        statement = statement.where(match_tokens(Company, token_query))
+        statement = statement.where(match_tokens(Company.__table__, token_query))
     if after:
         statement = statement.where(
             tuple_(Company.total_count, Company.id) < (after.total_count, after.id)

@@ -2,10 +2,9 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Text, and_, cast, func, or_, true
+from sqlalchemy import ColumnElement, FromClause, Text, and_, cast, func, or_, true
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
-from certradar.database.models.search_columns import SearchColumns
 from certradar.domain.search.conditions import (
     AllOf,
     AnyOf,
@@ -21,34 +20,32 @@ from certradar.domain.search.token_query import build_tag_query
 from certradar.domain.search.tokens import FIELD_SEPARATOR, MODEL_SEPARATOR
 
 
-def match_tokens(
-    model: type[SearchColumns], token_query: str | ColumnElement[str]
-) -> ColumnElement[bool]:
+def match_tokens(rows: FromClause, token_query: str | ColumnElement[str]) -> ColumnElement[bool]:
     # A cast takes the tokens as they are. `to_tsquery` would parse them by the database's locale.
-    return model.search_tokens.bool_op("@@")(cast(token_query, TSQUERY))
+    return rows.c.search_tokens.bool_op("@@")(cast(token_query, TSQUERY))
 
 
-def match_condition(model: type[SearchColumns], condition: Condition) -> ColumnElement[bool]:
+def match_condition(rows: FromClause, condition: Condition) -> ColumnElement[bool]:
     match condition:
         case Substring(text):
-            return model.search_text.like(f"%{escape_like_text(text)}%")
+            return rows.c.search_text.like(f"%{escape_like_text(text)}%")
         case ProductSubstring(text):
-            product_name = func.split_part(model.search_text, MODEL_SEPARATOR, 1)
+            product_name = func.split_part(rows.c.search_text, MODEL_SEPARATOR, 1)
             return product_name.like(f"%{escape_like_text(text)}%")
         case Completion(text, next_characters):
-            return model.search_text.regexp_match(f"{re.escape(text)}[{next_characters}]")
+            return rows.c.search_text.regexp_match(f"{re.escape(text)}[{next_characters}]")
         case ModelIn(models):
-            first_field = func.split_part(model.search_text, FIELD_SEPARATOR, 1)
+            first_field = func.split_part(rows.c.search_text, FIELD_SEPARATOR, 1)
             values = func.string_to_array(first_field, MODEL_SEPARATOR, type_=ARRAY(Text))
             return values.bool_op("&&")(list(models))
         case Tagged(value):
-            return match_tokens(model, build_tag_query([value]))
+            return match_tokens(rows, build_tag_query([value]))
         case AllOf(conditions):
-            return and_(true(), *(match_condition(model, child) for child in conditions))
+            return and_(true(), *(match_condition(rows, child) for child in conditions))
         case AnyOf(conditions):
-            return or_(*(match_condition(model, child) for child in conditions))
+            return or_(*(match_condition(rows, child) for child in conditions))
         case Not(child):
-            return ~match_condition(model, child)
+            return ~match_condition(rows, child)
 
 
 def escape_like_text(text: str) -> str:

@@ -1,5 +1,6 @@
 """Lists and counts the records that meet a condition."""
 
+from collections.abc import Mapping
 from datetime import date
 from functools import cached_property
 
@@ -13,7 +14,11 @@ from certradar.domain.periods import DateRange
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters, build_filter_query
-from certradar.domain.search.token_query import build_token_query, intersect_queries
+from certradar.domain.search.token_query import (
+    build_tag_query,
+    build_token_query,
+    intersect_queries,
+)
 from certradar.domain.search.windows import list_window_queries
 
 
@@ -30,23 +35,31 @@ class RecordFinder:
         limit: int,
         after: RecordCursor | None = None,
     ) -> list[Certification]:
-        ids = self._select_ids(Selection(condition, filters, limit, is_ordered=True, after=after))
+        ids, parameters = self._select_ids(
+            Selection(condition, filters, limit, is_ordered=True, after=after)
+        )
         statement = select(Certification).where(Certification.id.in_(ids)).order_by(*NEWEST_FIRST)
-        return list(self._session.scalars(statement))
+        return list(self._session.scalars(statement, parameters))
 
     def count_records(self, condition: Condition, filters: SearchFilters, limit: int) -> int:
-        ids = self._select_ids(Selection(condition, filters, limit, is_ordered=False))
-        return self._session.execute(select(func.count()).select_from(ids.subquery())).scalar_one()
+        ids, parameters = self._select_ids(Selection(condition, filters, limit, is_ordered=False))
+        statement = select(func.count()).select_from(ids.subquery())
+        return self._session.execute(statement, parameters).scalar_one()
 
-    def _select_ids(self, selection: Selection) -> Select[str]:
+    def _select_ids(self, selection: Selection) -> tuple[Select[str], Mapping[str, object]]:
+        filters = selection.filters
         token_query = intersect_queries(
-            [build_token_query(selection.condition), build_filter_query(selection.filters)]
+            [build_token_query(selection.condition), build_filter_query(filters)]
         )
         # Recent discoveries are few and can have any date, so their own index beats the windows.
-        if token_query is None or selection.filters.discovered_after:
-            return select_ids(selection, token_query)
+        if token_query is None or filters.discovered_after:
+            statement = select_ids(selection, has_token_query=token_query is not None)
+            return statement, {"token_query": token_query}
+        if filters.company_id:
+            token_query = intersect_queries([token_query, build_tag_query([filters.company_id])])
         window_queries = list_window_queries(self._get_searched_range(selection))
-        return select_ids_by_window(selection, token_query, window_queries)
+        parameters = {"token_query": token_query, "window_queries": window_queries}
+        return select_ids_by_window(selection), parameters
 
     def _get_searched_range(self, selection: Selection) -> DateRange:
         stored, requested = self._stored_range, selection.filters.date_range

@@ -18,6 +18,10 @@ _KEYS_BY_SYLLABLE = {
     for code_point, keys in enumerate(product(_INITIAL_KEYS, _VOWEL_KEYS, _FINAL_KEYS), ord("가"))
 }
 _SYLLABLES_BY_KEYS = {keys: syllable for syllable, keys in _KEYS_BY_SYLLABLE.items()}
+# The 2,350 syllables in common use are those that EUC-KR encodes in two bytes.
+COMMON_SYLLABLES = [
+    syllable for syllable in _KEYS_BY_SYLLABLE if len(syllable.encode("euc-kr")) == 2
+]
 # NFKC turns the lone jamo of a keyboard (ㅈ, ㅓ) into these conjoining jamo.
 _KEYS_BY_CHARACTER = {
     **{chr(code_point): keys for code_point, keys in enumerate(_INITIAL_KEYS, 0x1100)},
@@ -65,11 +69,8 @@ def list_completions(character: str) -> list[tuple[str, str]]:
 
 @cache
 def _get_syllables_starting_with(prefix: str) -> str:
-    # The 2,350 syllables in common use are those that EUC-KR encodes in two bytes.
     return "".join(
-        syllable
-        for syllable, keys in _KEYS_BY_SYLLABLE.items()
-        if keys.startswith(prefix) and len(syllable.encode("euc-kr")) == 2
+        syllable for syllable in COMMON_SYLLABLES if _KEYS_BY_SYLLABLE[syllable].startswith(prefix)
     )
 
 
