@@ -22,7 +22,7 @@ export function CountCard({ label, counts: { total, rra, kc }, onPress }: Props)
 
   return (
     <Pressable accessibilityLabel={summary} onPress={onPress} style={styles.fill}>
-      <Card isPadded={false} style={styles.card}>
+      <Card isPadded={false} style={[styles.card, isCompact && styles.compactCard]}>
         <View style={styles.heading}>
           <Text variant={isCompact ? 'caption' : 'small'} weight="semiBold" style={styles.fill}>
             {label}
@@ -64,12 +64,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.rowPadding,
     paddingVertical: SPACING.md,
   },
+  compactCard: { paddingHorizontal: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center' },
   figures: { gap: SPACING.inlineGap },
   sourceCounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.xxs,
+    columnGap: SPACING.xs,
   },
 });

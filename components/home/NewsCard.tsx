@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
@@ -15,7 +16,7 @@ import { type NewsLine, useNewsLines } from './useNewsLines';
 const COLLAPSED_LINE_COUNT = 3;
 
 export function NewsCard(): ReactElement | null {
-  const { news } = useMessages().home;
+  const { common, home } = useMessages();
   const lines = useNewsLines();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
@@ -24,24 +25,20 @@ export function NewsCard(): ReactElement | null {
   if (lines.length === 0) return null;
   return (
     <Card testID="news-card" isPadded={false} style={styles.card}>
-      <Text accessibilityRole="header" variant="small" weight="semiBold">
-        {news.title}
-      </Text>
+      <View style={styles.heading}>
+        <Text accessibilityRole="header" variant="small" weight="semiBold">
+          {home.news.title}
+        </Text>
+        {overflowCount > 0 && (
+          <TextButton
+            label={isExpanded ? common.showFewer : home.news.showMore(overflowCount)}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </View>
       {visibleLines.map((line) => (
         <NewsRow key={line.id} line={line} />
       ))}
-      {overflowCount > 0 && (
-        <Pressable
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.row}
-        >
-          <Text variant="small" weight="semiBold" color="accent">
-            {isExpanded ? news.showLess : news.showMore(overflowCount)}
-          </Text>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="xs" color="accent" />
-        </Pressable>
-      )}
     </Card>
   );
 }
@@ -50,7 +47,7 @@ function NewsRow({ line }: { line: NewsLine }): ReactElement {
   return (
     <Pressable onPress={line.onPress} style={styles.row}>
       <Icon name={line.icon} />
-      <Text weight="semiBold" color="textStrong" numberOfLines={1} style={styles.label}>
+      <Text weight="semiBold" color="textStrong" numberOfLines={2} style={styles.label}>
         {line.label}
       </Text>
       <Badge {...line.badge} />
@@ -65,10 +62,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.rowPadding,
     paddingBottom: SPACING.xs,
   },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: SPACING.xs,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
   },

@@ -51,7 +51,7 @@ test('saves a record with a note, then swipes it away', async ({ page }) => {
   await page.goto('/');
   await getRows(page).first().click();
   await pressButton(page, 'Save record');
-  await pressButton(page, 'Add note');
+  await pressButton(page, /^No note yet/);
   await page.getByRole('textbox', { name: 'Note' }).fill('check price');
   await pressButton(page, 'Save note');
   await page.goto('/saved');

@@ -23,6 +23,8 @@ export function defineScene(
   test(name, async ({ page, locale }, { project }) => {
     await prepareScene({ page, messages: MESSAGES[new Intl.Locale(locale).language] });
 
+    // Chromium breaks Korean inside words; `lineBreakStrategyIOS` in Text has no effect on it.
+    await page.addStyleTag({ content: 'body { word-break: keep-all }' });
     const basePath = path.join(OUTPUT_DIRECTORY, project.name, name);
     await saveScreenshot(page, `${basePath}.png`);
     if (isScrollable) {
@@ -30,6 +32,7 @@ export function defineScene(
       await saveScreenshot(page, `${basePath}-full.png`);
     }
     expect(await page.pageErrors()).toEqual([]);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }
 

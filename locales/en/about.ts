@@ -14,8 +14,8 @@ export const aboutMessages: Messages['about'] = {
       KC: "Electrical, household and children's products, and their recalls",
     },
     exclusions: {
-      RRA: 'Not covered: self-declared equipment and sanctions',
-      KC: 'Not covered: products that suppliers check themselves',
+      RRA: 'Not covered: self-declarations, sanctions',
+      KC: 'Not covered: supplier-verified products',
     },
     since: (date) => `Since ${date}`,
     updatedAt: (time) => `Updated ${time}`,
@@ -33,7 +33,7 @@ export const aboutMessages: Messages['about'] = {
     title: 'Privacy',
     summary: 'No user data is collected',
     details:
-      'Saved items and recent searches are kept on this device, and notes are never sent. To check for news, the app sends the public ids of saved records and companies, and the query and filters of each saved search. The server keeps none of them.',
+      'Saved items and recent searches are kept on this device, and notes never reach the server. To check for news, the app sends the public ids of saved records and companies, and the query and filters of each saved search. The server keeps none of them.',
   },
 
   clearData: {

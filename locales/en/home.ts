@@ -31,7 +31,6 @@ export const homeMessages: Messages['home'] = {
     recordChanges: { recalled: 'Recalled since saved', statusChanged: 'Changed since saved' },
     newRecords: (count) => `${count} new`,
     showMore: (count) => `Show ${formatCount(count)} more`,
-    showLess: 'Show less',
   },
 
   latest: {

@@ -28,7 +28,6 @@ export const homeMessages = {
     recordChanges: { recalled: '저장한 제품 리콜', statusChanged: '저장한 기록 상태 변경' },
     newRecords: (count: string) => `새 기록 ${count}`,
     showMore: (count: number) => `${formatCount(count)}개 더 보기`,
-    showLess: '접기',
   },
 
   latest: {

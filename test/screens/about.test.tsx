@@ -23,9 +23,9 @@ describe('information', () => {
   it.each([
     ['the notice', /not an official certification body/],
     ['what RRA covers', /Phones, laptops, earphones/],
-    ['what RRA does not cover', /Not covered: self-declared equipment/],
+    ['what RRA does not cover', /Not covered: self-declarations/],
     ['what KC covers', /Electrical, household and children's products/],
-    ['what KC does not cover', /Not covered: products that suppliers check/],
+    ['what KC does not cover', /Not covered: supplier-verified products/],
     ['that categories are an estimate', /Categories are CertRadar's estimate/],
     ['that a saved search sends its query', /query and filters of each saved search/],
   ])('states %s, also offline', async (_subject, text) => {
