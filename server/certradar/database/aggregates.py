@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from datetime import date, datetime
 
-from sqlalchemy import delete, func, select, tuple_, update
+from sqlalchemy import bindparam, delete, func, literal, select
 from sqlalchemy.orm import Session
 
-from certradar.database.bulk import list_key_names, select_rows, upsert_rows
+from certradar.database.bulk import list_key_names, upsert_rows
 from certradar.database.company_totals import refresh_companies
 from certradar.database.models import (
     Base,
@@ -83,30 +83,18 @@ def _add_counts(
         if delta != 0
     ]
     upsert_rows(session, model, rows, summed_column=count_column)
-    decreased_keys = [dict(zip(key_names, key, strict=True)) for key in -deltas]
-    if decreased_keys:
-        columns = model.__table__.columns
-        session.execute(
-            delete(model).where(
-                tuple_(*model.__table__.primary_key).in_(select_rows(model, decreased_keys)),
-                columns[count_column] == 0,
-            ),
-            execution_options={"synchronize_session": False},
-        )
+    if decreased_keys := [dict(zip(key_names, key, strict=True)) for key in -deltas]:
+        # One statement per key: a join with the keys is quadratic, as no row is expected at zero.
+        conditions = {name: bindparam(name) for name in key_names} | {count_column: literal(0)}
+        session.connection().execute(delete(model).filter_by(**conditions), decreased_keys)
 
 
 def _update_running_totals(session: Session) -> None:
-    total_count = func.sum(DailyStats.new_count).over(
+    running_total = func.sum(DailyStats.new_count).over(
         partition_by=DailyStats.source, order_by=DailyStats.date
     )
-    totals = select(DailyStats.source, DailyStats.date, total_count.label("total_count")).subquery()
-    session.execute(
-        update(DailyStats)
-        .where(
-            DailyStats.source == totals.c.source,
-            DailyStats.date == totals.c.date,
-            DailyStats.total_count != totals.c.total_count,
-        )
-        .values(total_count=totals.c.total_count),
-        execution_options={"synchronize_session": False},
-    )
+    days = select(DailyStats, running_total.label("running_total")).subquery()
+    outdated_days = select(
+        days.c.source, days.c.date, days.c.new_count, days.c.running_total.label("total_count")
+    ).where(days.c.total_count != days.c.running_total)
+    upsert_rows(session, DailyStats, [day._asdict() for day in session.execute(outdated_days)])

@@ -44,7 +44,7 @@ def upsert_rows(
     """
     if not rows:
         return
-    statement = insert(model).from_select(list(rows[0]), select_rows(model, rows))
+    statement = insert(model).from_select(list(rows[0]), _select_rows(model, rows))
     key_names = list_key_names(model)
     updates: dict[str, ColumnElement[Any]] = {
         name: statement.excluded[name] for name in rows[0] if name not in key_names
@@ -58,7 +58,7 @@ def list_key_names(model: type[Base]) -> list[str]:
     return [key_column.name for key_column in model.__table__.primary_key]
 
 
-def select_rows(model: type[Base], rows: Sequence[Row]) -> Select[Any]:
+def _select_rows(model: type[Base], rows: Sequence[Row]) -> Select[Any]:
     """Return a SELECT that yields `rows`, typed as the columns of `model`."""
     # One JSON parameter is several times faster than binding each value of each row.
     row_source = (

@@ -52,12 +52,8 @@ def _build_company_rows(session: Session, company_ids: Collection[str]) -> list[
             names,
             _select_record_count(names.c.id, Source.RRA).label("rra_count"),
             _select_record_count(names.c.id, Source.KC).label("kc_count"),
-            _select_cert_date(names.c.id, func.min(Certification.cert_date)).label(
-                "first_cert_date"
-            ),
-            _select_cert_date(names.c.id, func.max(Certification.cert_date)).label(
-                "last_cert_date"
-            ),
+            _select_first_cert_date(names.c.id).label("first_cert_date"),
+            _select_last_cert_date(names.c.id).label("last_cert_date"),
         )
     )
     return [
@@ -78,10 +74,26 @@ def _select_record_count(company_id: ColumnElement[str], source: Source) -> Scal
     )
 
 
-def _select_cert_date(
-    company_id: ColumnElement[str], aggregate: ColumnElement[date]
-) -> ScalarSelect[date]:
-    return select(aggregate).where(Certification.company_id == company_id).scalar_subquery()
+def _select_first_cert_date(company_id: ColumnElement[str]) -> ScalarSelect[date]:
+    # Only the company index gives this order. For `min(cert_date) WHERE company_id = …`, stale
+    # statistics make the planner scan the date index once per company.
+    return (
+        select(Certification.cert_date)
+        .where(Certification.company_id >= company_id)
+        .order_by(Certification.company_id, Certification.cert_date)
+        .limit(1)
+        .scalar_subquery()
+    )
+
+
+def _select_last_cert_date(company_id: ColumnElement[str]) -> ScalarSelect[date]:
+    return (
+        select(Certification.cert_date)
+        .where(Certification.company_id <= company_id)
+        .order_by(Certification.company_id.desc(), Certification.cert_date.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
 
 
 def _add_to_company_counts(session: Session, company_ids: Collection[str], *, sign: int) -> None:
