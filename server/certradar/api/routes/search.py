@@ -1,5 +1,6 @@
 """Search over both agencies' records."""
 
+from collections.abc import Sequence
 from datetime import date
 from typing import Annotated
 
@@ -16,9 +17,10 @@ from certradar.api.schemas.search import (
     SearchPage,
     SearchParameters,
 )
+from certradar.database.models import Company
 from certradar.database.search.companies import search_companies
 from certradar.database.search.records import RecordSearch
-from certradar.domain.search.query import is_too_short, list_highlight_terms
+from certradar.domain.search.query import list_highlight_terms
 
 MAX_COUNT = 1000
 MAX_COMPANY_COUNT = 3
@@ -30,29 +32,13 @@ router = APIRouter(tags=["search"])
 def search_certifications(
     context: Context, parameters: Annotated[SearchParameters, Query()]
 ) -> SearchPage:
-    if is_too_short(parameters.q):
-        return SearchPage(
-            items=[],
-            next_cursor=None,
-            exact_match_count=0,
-            companies=[],
-            expanded_terms=[],
-            highlight_terms=[],
-            cert_number=None,
-            similar_items=[],
-            suggested_query=None,
-            recalls=[],
-        )
     with context.session_factory() as session:
         search = RecordSearch(session, parameters.q, parameters.build_filters(context.get_today()))
         page = search.load_page(parameters.sort, parameters.limit, parameters.cursor)
         is_first_page = parameters.cursor is None
-        shows_companies = is_first_page and search.query.words and not parameters.company_id
-        companies = (
-            search_companies(session, parameters.q, MAX_COMPANY_COUNT).items
-            if shows_companies
-            else []
-        )
+        companies: Sequence[Company] = []
+        if is_first_page and search.query.words and not parameters.company_id:
+            companies = search_companies(session, parameters.q, MAX_COMPANY_COUNT).items
         is_not_found = is_first_page and not page.items
         return SearchPage(
             items=page.items,
@@ -85,8 +71,6 @@ def count_search_batch(context: Context, batch: SearchCountBatchRequest) -> Sear
 
 
 def _count_results(session: Session, criteria: SearchCriteria, today: date) -> SearchCount:
-    if is_too_short(criteria.q):
-        return SearchCount(count=0, is_capped=False)
     search = RecordSearch(session, criteria.q, criteria.build_filters(today))
     count = search.count_records(limit=MAX_COUNT + 1)
     return SearchCount(count=min(count, MAX_COUNT), is_capped=count > MAX_COUNT)

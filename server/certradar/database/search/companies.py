@@ -10,10 +10,9 @@ from certradar.database.models import Company
 from certradar.database.search.conditions import match_condition, match_tokens
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import CompanyCursor
-from certradar.domain.search.query import choose_query
+from certradar.domain.search.query import parse_query, relax_query
 from certradar.domain.search.token_query import build_token_query
 from certradar.domain.search.vocabulary import load_company_vocabulary
-from certradar.domain.text import normalize_text
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,12 +25,11 @@ def search_companies(
     session: Session, text: str, limit: int, cursor: str | None = None
 ) -> CompanyMatches:
     """Return a page of the companies that match `text`, largest first. Blank `text` lists all."""
-    if text.strip() and not normalize_text(text):
-        return CompanyMatches()
-    query = choose_query(
-        text,
-        load_company_vocabulary(),
-        has_match=lambda condition: bool(_list_companies(session, condition, 1)),
+    vocabulary = load_company_vocabulary()
+    query = relax_query(
+        parse_query(text, vocabulary, min_length=1),
+        vocabulary,
+        has_match=lambda condition: bool(_list_companies(session, condition, limit=1)),
     )
     after = CompanyCursor.decode(cursor) if cursor else None
     companies = _list_companies(session, query.condition, limit + 1, after)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, FromClause, Text, and_, cast, func, or_, t
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from certradar.domain.search.conditions import (
+    Abbreviation,
     AllOf,
     AnyOf,
     Completion,
@@ -18,6 +19,16 @@ from certradar.domain.search.conditions import (
 )
 from certradar.domain.search.token_query import build_tag_query
 from certradar.domain.search.tokens import FIELD_SEPARATOR, MODEL_SEPARATOR
+
+# `build_search_text` defines the layout that these alternatives rely on.
+_ABBREVIATION = "|".join(
+    [
+        r"(?:^|[^a-z0-9]){0}",
+        r"^[^\t]*{0}[^\t]*\t",  # Product name
+        r"\t[^\t\n]*{0}[^\t\n]*\n",  # Model
+        r"\t[^\t\n]*\n[^\n]*{0}",  # Company
+    ]
+)
 
 
 def match_tokens(rows: FromClause, token_query: str | ColumnElement[str]) -> ColumnElement[bool]:
@@ -32,6 +43,8 @@ def match_condition(rows: FromClause, condition: Condition) -> ColumnElement[boo
         case ProductSubstring(text):
             product_name = func.split_part(rows.c.search_text, MODEL_SEPARATOR, 1)
             return product_name.like(f"%{escape_like_text(text)}%")
+        case Abbreviation(text):
+            return rows.c.search_text.regexp_match(_ABBREVIATION.format(re.escape(text)))
         case Completion(text, next_characters):
             return rows.c.search_text.regexp_match(f"{re.escape(text)}[{next_characters}]")
         case ModelIn(models):

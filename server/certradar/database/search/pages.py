@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from certradar.database.models import Certification
 from certradar.database.search.finder import RecordFinder
-from certradar.domain.search.conditions import Condition, require_all
+from certradar.domain.search.conditions import MATCH_ALL, Condition
 from certradar.domain.search.cursors import EXACT_NUMBER_RANK, RecordCursor
 from certradar.domain.search.filters import SearchFilters
 
@@ -46,7 +46,7 @@ def load_page(
 def list_company_records(session: Session, company_id: str, limit: int) -> RecordPage:
     """Return the company's newest records, with a cursor that a search of the company continues."""
     filters = SearchFilters(company_id=company_id)
-    return load_page(RecordFinder(session), [require_all()], filters, limit=limit)
+    return load_page(RecordFinder(session), [MATCH_ALL], filters, limit=limit)
 
 
 def _list_after(

@@ -16,7 +16,7 @@ from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters
 from certradar.domain.search.hangul import switch_keyboard_layout
 from certradar.domain.search.numbers import extract_numbers, list_model_prefixes
-from certradar.domain.search.query import choose_query, is_too_short, parse_query
+from certradar.domain.search.query import parse_query, relax_query
 from certradar.domain.search.tiers import SearchSort, list_tiers
 from certradar.domain.search.vocabulary import load_record_vocabulary
 
@@ -33,10 +33,11 @@ class RecordSearch:
         self._numbers = find_number_matches(session, text)
         exact_ids = tuple(record.id for record in self._numbers.exact)
         self._filters = replace(filters, excluded_ids=exact_ids)
-        # The filters do not decide whether a syllable is complete: 전지 must not find 전진 today.
-        self.query = choose_query(
-            text,
-            load_record_vocabulary(),
+        self._vocabulary = load_record_vocabulary()
+        self.query = relax_query(
+            parse_query(text, self._vocabulary),
+            self._vocabulary,
+            # Without the filters: on a day with no 전지, that word must not start to match 전진.
             has_match=lambda condition: self._has_match(condition, SearchFilters()),
         )
         self.cert_number = next(iter(extract_numbers(text)), None)
@@ -69,9 +70,9 @@ class RecordSearch:
     def suggest_query(self) -> str | None:
         """Return the text under the other keyboard layout, if a search for it finds a record."""
         text = switch_keyboard_layout(self._text)
-        if text is None or is_too_short(text):
+        if text is None or not self.query.words:
             return None
-        condition = parse_query(text, load_record_vocabulary()).condition
+        condition = parse_query(text, self._vocabulary).condition
         return text if self._has_match(condition, self._filters) else None
 
     def list_unlinked_recalls(self) -> Sequence[Recall]:

@@ -18,6 +18,13 @@ class ProductSubstring:
 
 
 @dataclass(frozen=True, slots=True)
+class Abbreviation:
+    """`text` starts a run of Latin letters, or is in a record's product, model or company."""
+
+    text: str
+
+
+@dataclass(frozen=True, slots=True)
 class Completion:
     """`text` occurs in the search text, followed by one of `next_characters`."""
 
@@ -54,7 +61,19 @@ class Not:
     condition: "Condition"
 
 
-Condition = Substring | ProductSubstring | Completion | ModelIn | Tagged | AllOf | AnyOf | Not
+Condition = (
+    Substring
+    | ProductSubstring
+    | Abbreviation
+    | Completion
+    | ModelIn
+    | Tagged
+    | AllOf
+    | AnyOf
+    | Not
+)
+
+MATCH_ALL = AllOf(())
 
 
 def require_all(*conditions: Condition) -> Condition:

@@ -25,6 +25,6 @@ def list_tiers(query: TextQuery, sort: SearchSort) -> list[Condition]:
     product_name = require_all(*map(ProductSubstring, query.words))
     conditions = [exact_model, model_prefix, product_name, query.condition]
     return [
-        require_all(condition, *map(Not, conditions[:index]))
+        require_all(condition, query.condition, *map(Not, conditions[:index]))
         for index, condition in enumerate(conditions)
     ]

@@ -7,6 +7,7 @@ checks the condition again.
 from collections.abc import Iterable
 
 from certradar.domain.search.conditions import (
+    Abbreviation,
     AllOf,
     AnyOf,
     Completion,
@@ -36,7 +37,7 @@ TokenQuery = str | None
 
 def build_token_query(condition: Condition) -> TokenQuery:
     match condition:
-        case Substring(text):
+        case Substring(text) | Abbreviation(text):
             return _build_substring_query(text)
         case ProductSubstring(text):
             return _build_substring_query(text, PRODUCT_PREFIX)

@@ -6,12 +6,21 @@ from dataclasses import dataclass
 
 import regex
 
-from certradar.domain.search.conditions import Condition, Substring, require_all, require_any
+from certradar.domain.search.conditions import (
+    Abbreviation,
+    Condition,
+    Substring,
+    require_all,
+    require_any,
+)
 from certradar.domain.search.vocabulary import Vocabulary
 from certradar.domain.text import normalize_text
 
 # A longer text is a pasted label, whose words would each add conditions to a search.
 MAX_EXPANDED_WORD_COUNT = 8
+MAX_ABBREVIATION_LENGTH = 3
+
+_OPTIONAL_WORD = regex.compile(r"\S+ ?:|주식회사|유한회사|\([주유]\)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -24,6 +33,11 @@ def split_words(text: str) -> list[str]:
     """Return the normalized words of `text`. Joined, they equal `normalize_text(text)`."""
     words = regex.split(r"\p{White_Space}", unicodedata.normalize("NFKC", text))
     return list(filter(None, map(normalize_text, words)))
+
+
+def drop_optional_words(words: Sequence[str]) -> tuple[str, ...]:
+    """Remove the captions of a pasted label (모델명:), and legal forms, whose spelling varies."""
+    return tuple(split_words(_OPTIONAL_WORD.sub(" ", " ".join(words))))
 
 
 def expand_words(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:
@@ -50,6 +64,9 @@ def _expand_phrase(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWord
     text = "".join(words)
     as_typed = require_all(*map(Substring, words))
     if expansions := vocabulary.get(text):
+        # LG must not find the derived model LH85WMFWLGC, or the manufacturer Digital Group.
+        if len(words) == 1 and text.isascii() and len(text) <= MAX_ABBREVIATION_LENGTH:
+            as_typed = Abbreviation(text)
         return ExpandedWords(
             require_any(as_typed, *(expansion.condition for expansion in expansions)),
             # A term that contains the text is no news to the user.

@@ -108,3 +108,23 @@ def test_highlight_terms_hold_the_typed_and_the_added_terms(load_page, create_ce
     terms = load_page("Samsung 헬멧")["highlightTerms"]
 
     assert set(terms) == {"samsung", "삼성전자", "헬멧", "안전모"}
+
+
+def test_abbreviation_matches_only_the_start_of_a_manufacturer(find_values, create_certification):
+    create_certification(company_name="한빛무역", manufacturer="LG Display Vietnam")
+    create_certification(company_name="한빛무역", manufacturer="Aurora International Group")
+
+    assert find_values("manufacturer", "LG") == ["LG Display Vietnam"]
+
+
+@pytest.mark.parametrize("field_name", ["product_name", "model_name", "company_name"])
+def test_abbreviation_keeps_the_substring_matches(find_values, create_certification, field_name):
+    record = create_certification(**{field_name: "Digital Gear"})
+
+    assert find_values("id", "LG") == [record.id]
+
+
+def test_abbreviation_does_not_match_inside_a_derived_model(find_values, create_certification):
+    create_certification(model_name="LH85WMFW", derived_models=("LH85WMFWLGCXKR",))
+
+    assert find_values("id", "LG") == []

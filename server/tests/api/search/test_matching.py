@@ -112,3 +112,19 @@ def test_changed_record_matches_by_its_new_text_only(find_values, create_certifi
 
 def test_empty_database_has_no_results(find_values):
     assert find_values("id", "충전") == []
+
+
+@pytest.mark.parametrize("q", ["모델명: HB-100", "Model:HB-100", "주식회사 한빛"])
+def test_caption_or_legal_form_is_dropped_when_nothing_matches(
+    find_values, create_certification, q
+):
+    create_certification(company_name="(주)한빛", model_name="HB-100")
+
+    assert find_values("modelName", q) == ["HB-100"]
+
+
+def test_legal_form_is_kept_when_it_matches(find_values, create_certification):
+    create_certification(company_name="(주)한빛")
+    create_certification(company_name="한빛상회")
+
+    assert find_values("companyName", "(주)한빛") == ["(주)한빛"]
