@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, datetime
 
-from sqlalchemy import bindparam, delete, func, literal, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from certradar.database.bulk import list_key_names, upsert_rows
@@ -85,8 +85,10 @@ def _add_counts(
     upsert_rows(session, model, rows, summed_column=count_column)
     if decreased_keys := [dict(zip(key_names, key, strict=True)) for key in -deltas]:
         # One statement per key: a join with the keys is quadratic, as no row is expected at zero.
-        conditions = {name: bindparam(name) for name in key_names} | {count_column: literal(0)}
-        session.connection().execute(delete(model).filter_by(**conditions), decreased_keys)
+        columns = model.__table__.columns
+        key_conditions = [columns[name] == bindparam(name) for name in key_names]
+        statement = delete(model).where(*key_conditions, columns[count_column] == 0)
+        session.connection().execute(statement, decreased_keys)
 
 
 def _update_running_totals(session: Session) -> None:
