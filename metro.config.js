@@ -3,10 +3,16 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const escapeRegExp = require('lodash/escapeRegExp');
 
+// Without this Expo setting, the Android bundle holds an icon font that only native tabs use.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 const config = getDefaultConfig(__dirname);
 
 // The server's virtual environment holds thousands of files that Metro would otherwise watch.
 const serverDirectory = path.join(__dirname, 'server', path.sep);
 config.resolver.blockList.push(new RegExp(`^${escapeRegExp(serverDirectory)}`));
+
+// An export inlines this address, and would otherwise reuse the one in Metro's cache.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
 module.exports = config;
