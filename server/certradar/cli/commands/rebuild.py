@@ -1,17 +1,13 @@
 """`certradar rebuild`."""
 
-from datetime import date
-
 import typer
 
 from certradar.cli.database import connect_database
 from certradar.cli.output import show_progress
 from certradar.database.daily_counts import count_records
-from certradar.database.maintenance import analyze_tables, rebuild_records
+from certradar.database.maintenance import rebuild_records, vacuum_tables
 from certradar.domain.enums import Source
-from certradar.domain.periods import DateRange, get_current_time
-
-ALL_DATES = DateRange(date.min, date.max)
+from certradar.domain.periods import ALL_DATES, get_current_time
 
 
 def rebuild_database() -> None:
@@ -23,5 +19,6 @@ def rebuild_database() -> None:
         for batch_size in rebuild_records(session, get_current_time()):
             rebuilt_count += batch_size
             report_progress("Rebuilding records", rebuilt_count, total_count)
-        analyze_tables(session)
+    typer.echo("Vacuuming the tables")
+    vacuum_tables(session_factory)
     typer.echo(f"{rebuilt_count:,} records rebuilt")

@@ -7,7 +7,7 @@ from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
 
 from certradar.database.models import Company
-from certradar.database.search.conditions import match_condition, match_tokens
+from certradar.database.search.conditions import match_condition, match_indexed_tokens
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import CompanyCursor
 from certradar.domain.search.query import parse_query, relax_query
@@ -44,7 +44,7 @@ def _list_companies(
 ) -> Sequence[Company]:
     statement = select(Company).where(match_condition(Company.__table__, condition))
     if token_query := build_token_query(condition):
-        statement = statement.where(match_tokens(Company.__table__, token_query))
+        statement = statement.where(match_indexed_tokens(Company.__table__, token_query))
     if after:
         statement = statement.where(
             tuple_(Company.total_count, Company.id) < (after.total_count, after.id)

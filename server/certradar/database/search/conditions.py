@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, FromClause, Text, and_, cast, func, or_, true
+from sqlalchemy import ColumnElement, FromClause, Text, and_, cast, func, or_, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from certradar.domain.search.conditions import (
@@ -34,6 +34,17 @@ _ABBREVIATION = "|".join(
 def match_tokens(rows: FromClause, token_query: str | ColumnElement[str]) -> ColumnElement[bool]:
     # A cast takes the tokens as they are. `to_tsquery` would parse them by the database's locale.
     return rows.c.search_tokens.bool_op("@@")(cast(token_query, TSQUERY))
+
+
+def match_indexed_tokens(
+    rows: FromClause, token_query: str | ColumnElement[str]
+) -> ColumnElement[bool]:
+    """Like `match_tokens`, but make the planner use the token index.
+
+    It cannot see the value of a subquery, so it assumes one rare token. If it saw frequent tokens,
+    or many, it would scan the table instead, and read all of it when the matches are few or old.
+    """
+    return match_tokens(rows, select(cast(token_query, TSQUERY)).scalar_subquery())
 
 
 def match_condition(rows: FromClause, condition: Condition) -> ColumnElement[bool]:

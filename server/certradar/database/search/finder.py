@@ -15,7 +15,6 @@ from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters, build_filter_query
 from certradar.domain.search.token_query import (
-    build_tag_query,
     build_token_query,
     intersect_queries,
 )
@@ -55,8 +54,6 @@ class RecordFinder:
         if token_query is None or filters.discovered_after:
             statement = select_ids(selection, has_token_query=token_query is not None)
             return statement, {"token_query": token_query}
-        if filters.company_id:
-            token_query = intersect_queries([token_query, build_tag_query([filters.company_id])])
         window_queries = list_window_queries(self._get_searched_range(selection))
         parameters = {"token_query": token_query, "window_queries": window_queries}
         return select_ids_by_window(selection), parameters

@@ -10,13 +10,13 @@ from sqlalchemy import FromClause, Select, Text, bindparam, func, select, true, 
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from certradar.database.models import Certification
-from certradar.database.search.conditions import match_condition, match_tokens
+from certradar.database.search.conditions import match_condition, match_indexed_tokens, match_tokens
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import ALL_DATES, SearchFilters
 
 _CERTIFICATIONS = Certification.__table__
-_HAS_TOKENS = match_tokens(_CERTIFICATIONS, bindparam("token_query"))
+_TOKEN_QUERY = bindparam("token_query", type_=Text())
 _WINDOWS = (
     func.unnest(bindparam("window_queries", type_=ARRAY(Text)))
     .table_valued("token_query", with_ordinality="position")
@@ -25,7 +25,8 @@ _WINDOWS = (
 _WINDOW_CANDIDATES = (
     select(_CERTIFICATIONS.c["id", "cert_date", "company_id", "search_text", "search_tokens"])
     # GIN tests its conditions in order. With the window first, it skips the other windows' rows.
-    .where(match_tokens(_CERTIFICATIONS, _WINDOWS.c.token_query), _HAS_TOKENS)
+    .where(match_tokens(_CERTIFICATIONS, _WINDOWS.c.token_query))
+    .where(match_indexed_tokens(_CERTIFICATIONS, _TOKEN_QUERY))
     .correlate(_WINDOWS)
     # OFFSET 0 hides the sort order, for which the planner would scan the whole date index.
     .offset(0)
@@ -49,7 +50,9 @@ def select_ids(selection: Selection, *, has_token_query: bool) -> Select[str]:
     statement = _select_matches(_CERTIFICATIONS, selection)
     if discovered_after := selection.filters.discovered_after:
         statement = statement.where(_CERTIFICATIONS.c.discovered_at > discovered_after)
-    return statement.where(_HAS_TOKENS) if has_token_query else statement
+    if has_token_query:
+        statement = statement.where(match_tokens(_CERTIFICATIONS, _TOKEN_QUERY))
+    return statement
 
 
 def select_ids_by_window(selection: Selection) -> Select[str]:

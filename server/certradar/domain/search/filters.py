@@ -25,7 +25,8 @@ class SearchFilters:
 
 
 def build_filter_query(filters: SearchFilters) -> TokenQuery:
-    """Return the tsquery of the source, status, category and country filters."""
-    single_values = [[value] for value in (filters.source, filters.status) if value]
+    """Return the tsquery of the filters that the token index holds as tags."""
+    values = (filters.source, filters.status, filters.company_id)
+    single_values = [[value] for value in values if value]
     value_lists = [*single_values, filters.categories, filters.country_keys]
     return intersect_queries(build_tag_query(values) for values in value_lists if values)
