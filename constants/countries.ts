@@ -7,7 +7,7 @@ export const COUNTRY_CODES = Object.keys(english.main.en.localeDisplayNames.terr
   (code) => /^[A-Z]{2}$/.test(code) && !NON_COUNTRY_CODES.includes(code),
 );
 
-/** The most frequent countries of origin in the two registers. */
+/** Frequent countries of origin, which the Filter sheet offers without typing. */
 export const COMMON_COUNTRY_CODES = [
   'CN',
   'KR',
@@ -18,6 +18,6 @@ export const COMMON_COUNTRY_CODES = [
   'DE',
   'TH',
   'ID',
-  'MY',
+  'IN',
   'IT',
 ];

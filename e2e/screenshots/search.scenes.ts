@@ -62,7 +62,7 @@ defineScene('search-saved-limit', async ({ page, messages }) => {
   );
   await runSearch(page, { query: '이어폰' });
   await waitForRecords(page);
-  await page.getByText(messages.search.saved.save).click();
+  await page.getByLabel(messages.search.saved.save).click();
 });
 
 for (const pickerName of [null, 'categories', 'countries', 'status']) {
@@ -74,3 +74,21 @@ for (const pickerName of [null, 'categories', 'countries', 'status']) {
       await page.getByText(messages.search.filters[pickerName], { exact: true }).click();
   });
 }
+
+defineScene('search-all-records', async ({ page, messages }) => {
+  await page.goto('/');
+  await page.getByText(messages.common.seeAll).click();
+  await waitForRecords(page);
+});
+
+defineScene('search-filter-date-range', async ({ page, messages }) => {
+  const company = {
+    id: 'unknown',
+    name: 'SHENZHEN SAMPLE INTELLIGENT ELECTRONICS TECHNOLOGY CO., LTD.',
+  };
+  await runSearch(page, {
+    query: '충전기',
+    filters: { company, dateRange: { from: '2026-11-01', to: '2026-11-30' } },
+  });
+  await page.getByLabel(messages.search.filters.title).click();
+});

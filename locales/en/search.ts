@@ -15,6 +15,7 @@ export const searchMessages: Messages['search'] = {
   saved: {
     title: 'Saved searches',
     save: 'Save search',
+    shortSave: 'Save',
     savedState: 'Saved',
     unsave: 'Unsave search',
     saved: 'Search saved. Home will show its new records.',
@@ -36,6 +37,7 @@ export const searchMessages: Messages['search'] = {
     title: 'Filters',
     source: 'Source',
     period: 'Period',
+    shortPeriods: { all: 'All', today: 'Today', '1w': '1 wk', '1m': '1 mo', '3m': '3 mo' },
     categories: 'Category',
     countries: 'Country of origin',
     status: 'Status',

@@ -2,6 +2,8 @@ import { formatSearchCount } from '@/domain/search/count';
 import { MAX_SAVED_SEARCHES } from '@/domain/search/savedSearch';
 import type { SearchCount } from '@/integrations/api/generated';
 
+import { commonMessages } from './common';
+
 export const searchMessages = {
   placeholder: '제품명, 모델명, 업체명, 인증번호',
   shortPlaceholder: '모델명, 인증번호',
@@ -13,6 +15,7 @@ export const searchMessages = {
   saved: {
     title: '저장한 검색',
     save: '검색 저장',
+    shortSave: '저장',
     savedState: '저장됨',
     unsave: '검색 저장 해제',
     saved: '검색을 저장했어요. 새 기록은 홈에서 알려드려요.',
@@ -34,6 +37,7 @@ export const searchMessages = {
     title: '필터',
     source: '출처',
     period: '기간',
+    shortPeriods: commonMessages.periods,
     categories: '분야',
     countries: '제조국',
     status: '상태',

@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
 import type { SearchFilters } from '@/domain/search/filters';
 import { useFilterLabels } from '@/hooks/useFilterLabels';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { zPeriod } from '@/integrations/api/generated/zod.gen';
 
 import { PickerRow } from './PickerRow';
@@ -30,7 +31,8 @@ export function FilterOverview({ filters, onChange, onOpenPicker }: Props): Reac
     { value: null, label: common.all },
     ...SOURCES.map((value) => ({ value, label: common.sources[value] })),
   ];
-  const periodOptions = zPeriod.options.map((value) => ({ value, label: common.periods[value] }));
+  const periodLabels = useIsCompactLayout() ? search.filters.shortPeriods : common.periods;
+  const periodOptions = zPeriod.options.map((value) => ({ value, label: periodLabels[value] }));
 
   return (
     <>
