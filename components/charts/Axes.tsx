@@ -10,7 +10,6 @@ import { selectAxisLabels, type AxisLabel } from '@/domain/charts/axisLabels';
 import { formatCompactCount } from '@/domain/numberFormat';
 
 const { fontSize, lineHeight } = TEXT_VARIANTS.caption;
-const CHARACTER_WIDTH = 0.7 * fontSize;
 
 function AxisText(textProps: TextProps): ReactElement {
   return (
@@ -42,7 +41,7 @@ export function TimeAxis({ labels }: { labels: readonly AxisLabel[] }): ReactEle
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.control);
   return (
     <View aria-hidden style={styles.timeAxis}>
-      {selectAxisLabels(labels, CHARACTER_WIDTH * fontScale).map(({ text, x }) => (
+      {selectAxisLabels(labels, fontSize * fontScale).map(({ text, x }) => (
         <AxisText key={x} align="center" style={[styles.timeLabel, { left: x }]}>
           {text}
         </AxisText>
