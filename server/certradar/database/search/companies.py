@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import Select, select, tuple_
 from sqlalchemy.orm import Session
 
 from certradar.database.models import Company
@@ -17,7 +17,7 @@ from certradar.domain.search.vocabulary import load_company_vocabulary
 
 @dataclass(frozen=True, slots=True)
 class CompanyMatches:
-    items: Sequence[Company] = ()
+    items: Sequence[Company]
     next_cursor: str | None = None
 
 
@@ -29,25 +29,26 @@ def search_companies(
     query = relax_query(
         parse_query(text, vocabulary, min_length=1),
         vocabulary,
-        has_match=lambda condition: bool(_list_companies(session, condition, limit=1)),
+        has_match=lambda condition: bool(session.scalar(_select_matches(condition).limit(1))),
     )
-    after = CompanyCursor.decode(cursor) if cursor else None
-    companies = _list_companies(session, query.condition, limit + 1, after)
+    statement = _select_matches(query.condition)
+    # Adding 0 keeps a text search off the size index, all of which a rare name would have to read.
+    total_count = (
+        Company.total_count + 0 if build_token_query(query.condition) else Company.total_count
+    )
+    if cursor:
+        after = CompanyCursor.decode(cursor)
+        statement = statement.where(tuple_(total_count, Company.id) < (after.total_count, after.id))
+    statement = statement.order_by(total_count.desc(), Company.id.desc()).limit(limit + 1)
+    companies = session.scalars(statement).all()
     if len(companies) <= limit:
         return CompanyMatches(companies)
     last = companies[limit - 1]
     return CompanyMatches(companies[:limit], CompanyCursor(last.total_count, last.id).encode())
 
 
-def _list_companies(
-    session: Session, condition: Condition, limit: int, after: CompanyCursor | None = None
-) -> Sequence[Company]:
+def _select_matches(condition: Condition) -> Select[Company]:
     statement = select(Company).where(match_condition(Company.__table__, condition))
     if token_query := build_token_query(condition):
-        statement = statement.where(match_indexed_tokens(Company.__table__, token_query))
-    if after:
-        statement = statement.where(
-            tuple_(Company.total_count, Company.id) < (after.total_count, after.id)
-        )
-    statement = statement.order_by(Company.total_count.desc(), Company.id.desc()).limit(limit)
-    return session.scalars(statement).all()
+        return statement.where(match_indexed_tokens(Company.__table__, token_query))
+    return statement

@@ -1,6 +1,5 @@
 """Lists and counts the records that meet a condition."""
 
-from collections.abc import Mapping
 from datetime import date
 from functools import cached_property
 
@@ -9,23 +8,27 @@ from sqlalchemy.orm import Session
 
 from certradar.database.certifications import NEWEST_FIRST
 from certradar.database.models import Certification
-from certradar.database.search.statements import Selection, select_ids, select_ids_by_window
-from certradar.domain.periods import DateRange
+from certradar.database.search.statements import (
+    Selection,
+    select_ids_by_date,
+    select_ids_by_discovery,
+    select_ids_by_window,
+    select_match_date,
+)
+from certradar.domain.periods import ALL_DATES, DateRange
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters, build_filter_query
-from certradar.domain.search.token_query import (
-    build_token_query,
-    intersect_queries,
-)
+from certradar.domain.search.token_query import TokenQuery, build_token_query, intersect_queries
 from certradar.domain.search.windows import list_window_queries
 
 
 class RecordFinder:
-    """Serves one request, whose searches share one reading of the stored date range."""
+    """Serves one request, and remembers the dates that it has looked up."""
 
     def __init__(self, session: Session) -> None:
         self._session = session
+        self._last_years: dict[Condition, int | None] = {}
 
     def list_records(
         self,
@@ -45,25 +48,34 @@ class RecordFinder:
         statement = select(func.count()).select_from(ids.subquery())
         return self._session.execute(statement, parameters).scalar_one()
 
-    def _select_ids(self, selection: Selection) -> tuple[Select[str], Mapping[str, object]]:
+    def find_last_year(self, condition: Condition) -> int | None:
+        """Return the year of the newest match of `condition`, or None if it has no match."""
+        if condition not in self._last_years:
+            parameters = self._build_window_parameters(build_token_query(condition), ALL_DATES)
+            cert_date = self._session.scalar(select_match_date(condition), parameters)
+            self._last_years[condition] = cert_date.year if cert_date else None
+        return self._last_years[condition]
+
+    def _select_ids(self, selection: Selection) -> tuple[Select[str], dict[str, object]]:
         filters = selection.filters
+        if filters.discovered_after:
+            return select_ids_by_discovery(selection), {}
         token_query = intersect_queries(
             [build_token_query(selection.condition), build_filter_query(filters)]
         )
-        # Recent discoveries are few and can have any date, so their own index beats the windows.
-        if token_query is None or filters.discovered_after:
-            statement = select_ids(selection, has_token_query=token_query is not None)
-            return statement, {"token_query": token_query}
-        window_queries = list_window_queries(self._get_searched_range(selection))
-        parameters = {"token_query": token_query, "window_queries": window_queries}
+        if token_query is None:
+            return select_ids_by_date(selection), {}
+        if selection.after:
+            filters = filters.limit_dates(selection.after.cert_date)
+        parameters = self._build_window_parameters(token_query, filters.date_range)
         return select_ids_by_window(selection), parameters
 
-    def _get_searched_range(self, selection: Selection) -> DateRange:
-        stored, requested = self._stored_range, selection.filters.date_range
-        cursor_date = selection.after.cert_date if selection.after else date.max
-        return DateRange(
-            max(stored.start, requested.start), min(stored.end, requested.end, cursor_date)
-        )
+    def _build_window_parameters(
+        self, token_query: TokenQuery, date_range: DateRange
+    ) -> dict[str, object]:
+        stored = self._stored_range
+        searched = DateRange(max(stored.start, date_range.start), min(stored.end, date_range.end))
+        return {"token_query": token_query, "window_queries": list_window_queries(searched)}
 
     @cached_property
     def _stored_range(self) -> DateRange:

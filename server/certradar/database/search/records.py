@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import date
 
 from sqlalchemy.orm import Session
 
@@ -11,7 +12,7 @@ from certradar.database.search.finder import RecordFinder
 from certradar.database.search.numbers import find_number_matches
 from certradar.database.search.pages import RecordPage, load_page
 from certradar.domain.cert_numbers import get_number_family
-from certradar.domain.search.conditions import Condition, ModelIn
+from certradar.domain.search.conditions import ModelIn
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters
 from certradar.domain.search.hangul import switch_keyboard_layout
@@ -29,24 +30,24 @@ class RecordSearch:
     def __init__(self, session: Session, text: str, filters: SearchFilters) -> None:
         self._session = session
         self._text = text
+        self._filters = filters
+        self._vocabulary = load_record_vocabulary()
         self._finder = RecordFinder(session)
         self._numbers = find_number_matches(session, text)
-        exact_ids = tuple(record.id for record in self._numbers.exact)
-        self._filters = replace(filters, excluded_ids=exact_ids)
-        self._vocabulary = load_record_vocabulary()
+        self.cert_number = next(iter(extract_numbers(text)), None)
         self.query = relax_query(
             parse_query(text, self._vocabulary),
             self._vocabulary,
             # Without the filters: on a day with no 전지, that word must not start to match 전진.
-            has_match=lambda condition: self._has_match(condition, SearchFilters()),
+            has_match=lambda condition: self._finder.find_last_year(condition) is not None,
         )
-        self.cert_number = next(iter(extract_numbers(text)), None)
 
     def load_page(self, sort: SearchSort, limit: int, cursor: str | None) -> RecordPage:
+        filters = self._narrow_filters()
         return load_page(
             self._finder,
-            list_tiers(self.query, sort),
-            self._filters,
+            list_tiers(self.query, sort) if filters else [],
+            filters or self._filters,
             limit=limit,
             exact_matches=self._numbers.exact,
             cursor=RecordCursor.decode(cursor) if cursor else None,
@@ -54,8 +55,10 @@ class RecordSearch:
 
     def count_records(self, limit: int) -> int:
         """Return the number of records on all pages together, or `limit` if there are more."""
-        other_count = self._finder.count_records(self.query.condition, self._filters, limit)
-        return min(len(self._numbers.exact) + other_count, limit)
+        count = len(self._numbers.exact)
+        if filters := self._narrow_filters():
+            count += self._finder.count_records(self.query.condition, filters, limit)
+        return min(count, limit)
 
     def list_similar_records(self) -> Sequence[Certification]:
         """Return the look-alikes of a number, or else the models that a retail code starts with."""
@@ -73,7 +76,7 @@ class RecordSearch:
         if text is None or not self.query.words:
             return None
         condition = parse_query(text, self._vocabulary).condition
-        return text if self._has_match(condition, self._filters) else None
+        return text if self._finder.count_records(condition, self._filters, limit=1) else None
 
     def list_unlinked_recalls(self) -> Sequence[Recall]:
         """Return the recalls of a typed number that has no record to show them on."""
@@ -81,5 +84,13 @@ class RecordSearch:
             return []
         return list_recalls(self._session, self.cert_number, get_number_family(self.cert_number))
 
-    def _has_match(self, condition: Condition, filters: SearchFilters) -> bool:
-        return self._finder.count_records(condition, filters, limit=1) > 0
+    def _narrow_filters(self) -> SearchFilters | None:
+        """Return the filters of the records after the exact matches, or None if there are none."""
+        filters = replace(
+            self._filters, excluded_ids=tuple(record.id for record in self._numbers.exact)
+        )
+        if not self.query.words:
+            return filters
+        # The small windows then start at the newest match, which may be years old.
+        last_year = self._finder.find_last_year(self.query.condition)
+        return filters.limit_dates(date(last_year, 12, 31)) if last_year else None

@@ -1,35 +1,39 @@
-"""The two statements that select the ids of matching records.
+"""The statements that select matching records.
 
-They take the token queries as parameters of the execution. The parts that use them are then built
-once, which saves more time than PostgreSQL spends on most searches.
+Building a nested statement takes longer than running it, so the constant parts are built once. The
+statements that read windows therefore take `token_query` and `window_queries` when they execute.
 """
 
 from dataclasses import dataclass
+from datetime import date
 
 from sqlalchemy import FromClause, Select, Text, bindparam, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from certradar.database.models import Certification
 from certradar.database.search.conditions import match_condition, match_indexed_tokens, match_tokens
+from certradar.domain.periods import ALL_DATES
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
-from certradar.domain.search.filters import ALL_DATES, SearchFilters
+from certradar.domain.search.filters import SearchFilters, build_filter_query
 
 _CERTIFICATIONS = Certification.__table__
-_TOKEN_QUERY = bindparam("token_query", type_=Text())
 _WINDOWS = (
     func.unnest(bindparam("window_queries", type_=ARRAY(Text)))
     .table_valued("token_query", with_ordinality="position")
     .render_derived("windows")
 )
+# OFFSET 0 hides the sort order from the planner. It would scan the date index to avoid a sort, and
+# read all of it whenever fewer records match than the page holds.
+_CANDIDATES = select(
+    _CERTIFICATIONS.c["id", "cert_date", "company_id", "search_text", "search_tokens"]
+).offset(0)
 _WINDOW_CANDIDATES = (
-    select(_CERTIFICATIONS.c["id", "cert_date", "company_id", "search_text", "search_tokens"])
+    _CANDIDATES
     # GIN tests its conditions in order. With the window first, it skips the other windows' rows.
     .where(match_tokens(_CERTIFICATIONS, _WINDOWS.c.token_query))
-    .where(match_indexed_tokens(_CERTIFICATIONS, _TOKEN_QUERY))
+    .where(match_indexed_tokens(_CERTIFICATIONS, bindparam("token_query", type_=Text())))
     .correlate(_WINDOWS)
-    # OFFSET 0 hides the sort order, for which the planner would scan the whole date index.
-    .offset(0)
     .lateral("candidates")
 )
 
@@ -45,13 +49,23 @@ class Selection:
     after: RecordCursor | None = None
 
 
-def select_ids(selection: Selection, *, has_token_query: bool) -> Select[str]:
-    """Leave the choice of index to the planner."""
-    statement = _select_matches(_CERTIFICATIONS, selection)
-    if discovered_after := selection.filters.discovered_after:
-        statement = statement.where(_CERTIFICATIONS.c.discovered_at > discovered_after)
-    if has_token_query:
-        statement = statement.where(match_tokens(_CERTIFICATIONS, _TOKEN_QUERY))
+def select_ids_by_date(selection: Selection) -> Select[str]:
+    """Read the date index, for a listing with no text and no filter but dates."""
+    return _select_matches(_CERTIFICATIONS, selection)
+
+
+def select_ids_by_discovery(selection: Selection) -> Select[str]:
+    """Read the records discovered since the filter's time, which are few and have any date."""
+    discovered_at = _CERTIFICATIONS.c.discovered_at
+    candidates = (
+        _CANDIDATES.where(discovered_at > selection.filters.discovered_after)
+        # The order makes the planner use the index, even before the column has statistics.
+        .order_by(discovered_at)
+        .subquery("candidates")
+    )
+    statement = _select_matches(candidates, selection)
+    if filter_query := build_filter_query(selection.filters):
+        return statement.where(match_tokens(candidates, filter_query))
     return statement
 
 
@@ -63,6 +77,16 @@ def select_ids_by_window(selection: Selection) -> Select[str]:
         .join_from(_WINDOWS, matches, true())
         .order_by(_WINDOWS.c.position)
         .limit(selection.limit)
+    )
+
+
+def select_match_date(condition: Condition) -> Select[date]:
+    """Select the date of any match in the first window that has one."""
+    return (
+        select(_WINDOW_CANDIDATES.c.cert_date)
+        .join_from(_WINDOWS, _WINDOW_CANDIDATES, match_condition(_WINDOW_CANDIDATES, condition))
+        .order_by(_WINDOWS.c.position)
+        .limit(1)
     )
 
 

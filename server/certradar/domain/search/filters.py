@@ -1,13 +1,12 @@
 """The filters of a search."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime
+from typing import Self
 
 from certradar.domain.enums import Category, Source, Status
-from certradar.domain.periods import DateRange
+from certradar.domain.periods import ALL_DATES, DateRange
 from certradar.domain.search.token_query import TokenQuery, build_tag_query, intersect_queries
-
-ALL_DATES = DateRange(date.min, date.max)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -22,6 +21,10 @@ class SearchFilters:
     date_range: DateRange = ALL_DATES
     discovered_after: datetime | None = None
     excluded_ids: tuple[str, ...] = ()
+
+    def limit_dates(self, last_date: date) -> Self:
+        end = min(self.date_range.end, last_date)
+        return replace(self, date_range=DateRange(self.date_range.start, end))
 
 
 def build_filter_query(filters: SearchFilters) -> TokenQuery:

@@ -22,9 +22,12 @@ def list_tiers(query: TextQuery, sort: SearchSort) -> list[Condition]:
     model_start = MODEL_SEPARATOR + "".join(query.words)
     exact_model = Substring(model_start + FIELD_SEPARATOR)
     model_prefix = Substring(model_start)
+    if len(query.words) > 1:
+        # The derived model SMARTTV55 starts with the words "smart TV", but TV does not match in it.
+        model_prefix = require_all(model_prefix, query.condition)
     product_name = require_all(*map(ProductSubstring, query.words))
     conditions = [exact_model, model_prefix, product_name, query.condition]
     return [
-        require_all(condition, query.condition, *map(Not, conditions[:index]))
+        require_all(condition, *map(Not, conditions[:index]))
         for index, condition in enumerate(conditions)
     ]

@@ -5,6 +5,7 @@ checks the condition again.
 """
 
 from collections.abc import Iterable
+from itertools import islice
 
 from certradar.domain.search.conditions import (
     Abbreviation,
@@ -51,7 +52,8 @@ def build_token_query(condition: Condition) -> TokenQuery:
         case Tagged(value):
             return build_tag_query([value])
         case AllOf(conditions):
-            return intersect_queries(map(build_token_query, conditions[:MAX_INDEXED_WORD_COUNT]))
+            queries = filter(None, map(build_token_query, conditions))
+            return intersect_queries(islice(queries, MAX_INDEXED_WORD_COUNT))
         case AnyOf(conditions):
             return _unite_queries([build_token_query(condition) for condition in conditions])
         case Not():

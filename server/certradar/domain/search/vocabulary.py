@@ -1,6 +1,5 @@
 """What a typed word means beyond its letters: brands, product lines, synonyms and categories."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
@@ -69,11 +68,18 @@ def load_company_vocabulary() -> Vocabulary:
 
 
 def _index_entries(entries: list[_Entry]) -> Vocabulary:
-    vocabulary = defaultdict(list)
+    vocabulary: Vocabulary = {}
     for names, expansion in entries:
-        for name in names:
-            vocabulary[normalize_text(name)].append(expansion)
-    return dict(vocabulary)
+        for name in map(normalize_text, names):
+            expansions = vocabulary.setdefault(name, [])
+            if not _is_redundant(expansion.condition, name):
+                expansions.append(expansion)
+    return vocabulary
+
+
+def _is_redundant(condition: Condition, name: str) -> bool:
+    """Tell whether `name` itself occurs in every match of `condition`."""
+    return isinstance(condition, Substring | ProductSubstring) and name in condition.text
 
 
 def _expand_brand(brand: Brand) -> Expansion:

@@ -31,8 +31,11 @@ class ExpandedWords:
 
 def split_words(text: str) -> list[str]:
     """Return the normalized words of `text`. Joined, they equal `normalize_text(text)`."""
-    words = regex.split(r"\p{White_Space}", unicodedata.normalize("NFKC", text))
-    return list(filter(None, map(normalize_text, words)))
+    parts = regex.split(r"\p{White_Space}", unicodedata.normalize("NFKC", text))
+    words = list(filter(None, map(normalize_text, parts)))
+    # Nearly every record holds each character of "S 9 3 8", so that text is one word.
+    is_spelled_out = len(words) > 1 and all(len(word) == 1 and word.isascii() for word in words)
+    return ["".join(words)] if is_spelled_out else words
 
 
 def drop_optional_words(words: Sequence[str]) -> tuple[str, ...]:
@@ -63,7 +66,8 @@ def _group_phrases(words: Sequence[str], vocabulary: Vocabulary) -> Iterator[Seq
 def _expand_phrase(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:
     text = "".join(words)
     as_typed = require_all(*map(Substring, words))
-    if expansions := vocabulary.get(text):
+    if text in vocabulary:
+        expansions = vocabulary[text]
         # LG must not find the derived model LH85WMFWLGC, or the manufacturer Digital Group.
         if len(words) == 1 and text.isascii() and len(text) <= MAX_ABBREVIATION_LENGTH:
             as_typed = Abbreviation(text)

@@ -43,12 +43,19 @@ def test_every_word_must_match_in_some_field(find_values, create_certification):
     assert find_values("modelName", "선풍기 한빛") == ["BOTH"]
 
 
-@pytest.mark.parametrize("q", ["한빛 요", "한빛 q", "q 7"])
+@pytest.mark.parametrize("q", ["한빛 요", "한빛 q"])
 def test_word_of_one_character_narrows_the_results(find_values, create_certification, q):
     create_certification(company_name="한빛", product_name="전기요", model_name="7Q")
     create_certification(company_name="한빛", product_name="선풍기", model_name="7A")
 
     assert find_values("modelName", q) == ["7Q"]
+
+
+def test_spelled_out_code_is_one_word(find_values, create_certification):
+    create_certification(model_name="XQ-K")
+    create_certification(model_name="KQ-X")
+
+    assert find_values("modelName", "x q k") == ["XQ-K"]
 
 
 def test_one_word_does_not_match_across_two_fields(find_values, create_certification):
