@@ -11,7 +11,7 @@ export const SIZES = {
   header: 56,
   tabBar: 64,
   swipeAction: 80,
-  textArea: 96,
+  textArea: 80,
   maxContentWidth: 720,
 } as const;
 

@@ -2,3 +2,8 @@
 export function joinPhrases(phrases: (string | null | false)[]): string {
   return phrases.filter(Boolean).join(' · ');
 }
+
+/** Joins the lines that are present. */
+export function joinLines(lines: (string | null | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}

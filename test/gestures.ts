@@ -1,5 +1,5 @@
 // This import installs the Reanimated mock, which gesture-handler must load after.
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,10 +20,12 @@ export async function dragSheetDown(distance) {
 }
 
 async function firePan(gesture, translation) {
-  fireGestureHandler(gesture, [
-    { state: State.ACTIVE, ...translation },
-    { state: State.END, ...translation },
-  ]);
+  await act(async () =>
+    fireGestureHandler(gesture, [
+      { state: State.ACTIVE, ...translation },
+      { state: State.END, ...translation },
+    ]),
+  );
   // The first pass delivers the gesture's callback, the second that of the animation it starts.
   await advanceTime(0);
   await advanceTime(0);

@@ -12,7 +12,8 @@ export function FactsSection({ record }: { record: CertificationDetail }): React
   const { common, detail } = useMessages();
   const { formatCountry, formatDate, formatDateTime } = useFormatters();
   const { fields } = detail;
-  const { companyId, countryOfOrigin, agencyCategory } = record;
+  const { companyId, countryOfOrigin } = record;
+  const categoryPath = record.agencyCategory?.replace(/\s*>\s*/g, ' › ');
   return (
     <>
       <SectionHeader title={detail.facts} />
@@ -25,8 +26,8 @@ export function FactsSection({ record }: { record: CertificationDetail }): React
         <FactRow label={fields.manufacturer} value={record.manufacturer} />
         <FactRow label={fields.country} value={countryOfOrigin && formatCountry(countryOfOrigin)} />
         <FactRow label={fields.category} value={common.categories[record.category]} />
-        {agencyCategory !== null && (
-          <FactRow label={fields.agencyCategory} value={agencyCategory} />
+        {categoryPath !== undefined && (
+          <FactRow label={fields.agencyCategory} value={categoryPath} />
         )}
         <FactRow label={fields.certDate} value={formatDate(record.certDate)} />
         <FactRow label={fields.collectedAt} value={formatDateTime(record.collectedAt)} />

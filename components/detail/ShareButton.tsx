@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormatters, useMessages, type Formatters } from '@/contexts/LanguageContext';
-import { joinPhrases } from '@/domain/phrases';
+import { joinLines, joinPhrases } from '@/domain/phrases';
 import { getRecordSubtitle, getRecordTitle } from '@/domain/recordTitle';
 import type { CertificationDetail } from '@/integrations/api/generated';
 import type { Messages } from '@/locales/ko';
@@ -18,7 +18,7 @@ function buildShareText(
 ): string {
   const { fields, recall } = messages.detail;
   const status = joinPhrases([record.isRecalled && recall.title, getStatusTitle(record, messages)]);
-  const lines = [
+  return joinLines([
     `[${record.source}] ${getRecordTitle(record)}`,
     getRecordSubtitle(record),
     `${fields.certNumber}: ${record.certNumber}`,
@@ -26,8 +26,7 @@ function buildShareText(
     `${fields.certDate}: ${formatDate(record.certDate)}`,
     `${fields.status}: ${status}`,
     record.officialUrl,
-  ];
-  return lines.filter(Boolean).join('\n');
+  ]);
 }
 
 export function ShareButton({ record }: { record: CertificationDetail }): ReactElement {

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { STATUS_REASON_TONES } from '@/constants/statuses';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { joinPhrases } from '@/domain/phrases';
+import { joinLines } from '@/domain/phrases';
 import type { CertificationDetail, StatusReason } from '@/integrations/api/generated';
 
 import { getStatusTitle } from './statusTitle';
@@ -24,22 +23,21 @@ export function StatusBanner({ record }: { record: CertificationDetail }): React
   const { formatRelativeDateTime } = useFormatters();
   const { detail } = messages;
   const { statusReason, agencyStatus } = record;
-  const provenance = joinPhrases([
+  const freshness = record.isFromFile
+    ? detail.fromFile
+    : detail.lastChecked(formatRelativeDateTime(record.updatedAt));
+  const lines = [
+    record.isRecalled && !statusReason && detail.recall.appliesDespiteStatus,
+    statusReason && detail.statusExplanations[statusReason],
     agencyStatus && detail.agencyStatus(agencyStatus),
-    record.isFromFile
-      ? detail.fromFile
-      : detail.lastChecked(formatRelativeDateTime(record.updatedAt)),
-  ]);
+    freshness,
+  ];
   return (
     <Banner
       tone={statusReason ? STATUS_REASON_TONES[statusReason] : 'success'}
       icon={statusReason ? STATUS_REASON_ICONS[statusReason] : 'checkmark-circle'}
       title={getStatusTitle(record, messages)}
-      message={statusReason ? detail.statusExplanations[statusReason] : undefined}
-    >
-      <Text variant="small" color="textBody">
-        {provenance}
-      </Text>
-    </Banner>
+      message={joinLines(lines)}
+    />
   );
 }

@@ -20,6 +20,7 @@ export function RecallBanner({ recall, isOtherRevision = false }: Props): ReactE
   const { formatDate } = useFormatters();
   const openUrl = useOpenUrl();
   const fields = isOtherRevision ? OTHER_REVISION_FIELDS : OWN_FIELDS;
+  const values = { ...recall, remedy: recall.remedy ?? messages.missingRemedy };
   return (
     <Banner
       tone={isOtherRevision ? 'warning' : 'danger'}
@@ -38,14 +39,14 @@ export function RecallBanner({ recall, isOtherRevision = false }: Props): ReactE
           </Text>
         )}
         {fields
-          .filter((field) => recall[field])
+          .filter((field) => values[field])
           .map((field) => (
             <View key={field}>
               <Text variant="caption" weight="bold" color="textStrong">
                 {messages.fields[field]}
               </Text>
               <Text variant="small" color="textBody" selectable>
-                {recall[field]}
+                {values[field]}
               </Text>
             </View>
           ))}

@@ -7,18 +7,22 @@ import { RADII } from '@/constants/radii';
 import { AVATAR_SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export function RecordListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+  const hasAvatar = !useIsCompactLayout();
   return (
     <Skeleton>
       <DividedCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
-            <SkeletonBlock
-              width={AVATAR_SIZES.md}
-              height={AVATAR_SIZES.md}
-              radius={RADII.control}
-            />
+            {hasAvatar && (
+              <SkeletonBlock
+                width={AVATAR_SIZES.md}
+                height={AVATAR_SIZES.md}
+                radius={RADII.control}
+              />
+            )}
             <View style={styles.lines}>
               <SkeletonBlock
                 width={index % 2 ? '40%' : '54%'}

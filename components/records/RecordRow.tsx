@@ -15,6 +15,7 @@ import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
 import { getRecordSubtitle, getRecordTitle } from '@/domain/recordTitle';
 import type { TextRange } from '@/domain/textRanges';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { CertificationItem } from '@/integrations/api/generated';
 
 import { RecordCompanyLine } from './RecordCompanyLine';
@@ -49,6 +50,8 @@ export function RecordRow({
 }: Props): ReactElement {
   const { common } = useMessages();
   const { formatRelativeDate } = useFormatters();
+  // In a compact layout the model needs the avatar's width.
+  const hasAvatar = !useIsCompactLayout();
   const { companyId } = record;
   const subtitle = getRecordSubtitle(record);
   // A screen reader treats the row as one element, which hides the nested company link.
@@ -63,7 +66,9 @@ export function RecordRow({
       style={styles.row}
       {...getAccessibilityActionProps([companyAction, gestureAction])}
     >
-      <Avatar icon={CATEGORY_ICONS[record.category]} tone={SOURCE_TONES[record.source]} />
+      {hasAvatar && (
+        <Avatar icon={CATEGORY_ICONS[record.category]} tone={SOURCE_TONES[record.source]} />
+      )}
       <View style={styles.content}>
         <View style={styles.heading}>
           <View style={styles.titleAndBadges}>
@@ -97,6 +102,7 @@ export function RecordRow({
             <HighlightedText
               variant="small"
               color="textBody"
+              numberOfLines={1}
               text={matchedField.text}
               ranges={matchedField.ranges}
             />

@@ -96,7 +96,6 @@ export function NoteSheet({
       <Text variant="rowTitle" numberOfLines={1}>
         {getRecordTitle(saved.snapshot)}
       </Text>
-      <Text variant="small">{saved.snapshot.certNumber}</Text>
       {change && <RowCallout variant="change" text={changes[change]} />}
       <NoteField value={draft} onChangeText={setDraft} autoFocus={!hasDetailLink} />
     </Sheet>

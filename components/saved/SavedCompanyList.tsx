@@ -1,6 +1,8 @@
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 
 import { CardList } from '@/components/ui/CardList';
+import { countNewRecords } from '@/domain/saved/savedCompany';
 import { useSavedRefresh } from '@/hooks/useSavedRefresh';
 import { useSavedCompaniesStore } from '@/stores/savedCompaniesStore';
 
@@ -10,9 +12,13 @@ import { SavedEmptyState } from './SavedEmptyState';
 export function SavedCompanyList(): ReactElement {
   const companies = useSavedCompaniesStore((state) => state.companies);
   const refresh = useSavedRefresh();
+  const [updatedCompanies, otherCompanies] = partition(
+    companies,
+    (saved) => countNewRecords(saved) > 0,
+  );
   return (
     <CardList
-      items={companies}
+      items={[...updatedCompanies, ...otherCompanies]}
       keyExtractor={(saved) => saved.companyId}
       renderRow={(saved) => <SavedCompanyRow saved={saved} />}
       emptyState={<SavedEmptyState segment="companies" />}

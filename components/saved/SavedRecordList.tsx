@@ -1,6 +1,8 @@
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 
 import { CardList } from '@/components/ui/CardList';
+import { getRecordChange } from '@/domain/saved/savedRecord';
 import { useNoteSheet } from '@/hooks/useNoteSheet';
 import { useSavedRefresh } from '@/hooks/useSavedRefresh';
 import { useSavedRecordsStore } from '@/stores/savedRecordsStore';
@@ -13,11 +15,12 @@ export function SavedRecordList(): ReactElement {
   const records = useSavedRecordsStore((state) => state.records);
   const refresh = useSavedRefresh();
   const { editor, openEditor } = useNoteSheet();
+  const [changedRecords, otherRecords] = partition(records, getRecordChange);
   return (
     <>
       <CardList
         testID="saved-records"
-        items={records}
+        items={[...changedRecords, ...otherRecords]}
         keyExtractor={(saved) => saved.certId}
         renderRow={(saved) => <SavedRecordRow saved={saved} onPress={openEditor} />}
         emptyState={<SavedEmptyState segment="records" />}

@@ -39,6 +39,11 @@ const FIRST_REVISION = {
 };
 
 const RECORDS = {
+  'recalled-conforming': {
+    ...TOY,
+    isRecalled: true,
+    recalls: [{ ...RECALL, defect: null, remedy: null }],
+  },
   recalled: { ...TOY, ...EXPIRED, agencyStatus: '기간만료', isRecalled: true, recalls: [RECALL] },
   revisions: {
     ...TOY,

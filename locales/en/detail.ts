@@ -69,6 +69,8 @@ export const detailMessages: Messages['detail'] = {
       hazard: 'Hazard',
       remedy: 'What to do',
     },
+    missingRemedy: 'Read the recall notice, or ask the seller.',
+    appliesDespiteStatus: 'The recall above applies despite this status.',
     openNotice: 'View recall notice',
   },
 };

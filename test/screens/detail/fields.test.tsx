@@ -11,7 +11,7 @@ it.each([
   [{ manufacturer: 'Yiwu Sample Toys' }, 'Yiwu Sample Toys'],
   [{ countryOfOrigin: 'KR' }, 'South Korea'],
   [{ category: 'toy' }, 'Toys'],
-  [{ agencyCategory: '어린이용품 > 완구' }, '어린이용품 > 완구'],
+  [{ agencyCategory: '어린이용품>완구' }, '어린이용품 › 완구'],
   [{ certDate: '2021-09-14' }, 'Sep 14, 2021'],
   [{ collectedAt: '2026-11-01T20:04:00Z' }, 'Nov 2, 2026 05:04 KST'],
 ])('shows %j as %s', async (overrides, expectedText) => {

@@ -69,6 +69,18 @@ describe('recalls', () => {
     expect(screen.queryByText('Hazard')).not.toBeOnTheScreen();
   });
 
+  it('says what to do when the notice gives no remedy', async () => {
+    await renderDetail({ isRecalled: true, recalls: [buildRecall({ remedy: null })] });
+
+    expect(screen.getByText('Read the recall notice, or ask the seller.')).toBeOnTheScreen();
+  });
+
+  it('says that a conforming status does not lift the recall', async () => {
+    await renderDetail({ statusReason: null, isRecalled: true, recalls: [buildRecall()] });
+
+    expect(screen.getByText(/The recall above applies despite this status/)).toBeOnTheScreen();
+  });
+
   it('opens the official notice', async () => {
     const recall = buildRecall({ officialUrl: 'https://agency.example/recalls/7' });
     await renderDetail({ isRecalled: true, recalls: [recall] });

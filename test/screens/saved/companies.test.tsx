@@ -80,6 +80,15 @@ describe('"New since last visit"', () => {
     expect(screen.getByTestId('company-row')).not.toHaveTextContent(/New since last visit/);
   });
 
+  it('moves the company above newer ones', async () => {
+    seedSavedCompany({ id: 'poweron', totalCount: 30 });
+    seedSavedCompany({ id: 'hanbit' });
+
+    await renderSavedCompanies({ id: 'poweron', name: '파워온', totalCount: 42 });
+
+    expect(screen.getAllByTestId('company-row')[0]).toHaveTextContent(/파워온/);
+  });
+
   it('is reset by opening the company', async () => {
     seedSavedCompany({ totalCount: 30 });
     await renderSavedCompanies({ totalCount: 42 });

@@ -107,6 +107,15 @@ describe('change flags', () => {
     expect(screen.getByText('Recalled since you saved it')).toBeOnTheScreen();
   });
 
+  it('lists a flagged record above newer ones', async () => {
+    seedSavedRecord({ id: 'charger', status: 'active' });
+    seedSavedRecord({ id: 'phone' });
+
+    await renderSaved([CANCELLED, { id: 'phone' }]);
+
+    expect(screen.getAllByTestId('record-row')[0]).toHaveTextContent(/Cancelled/);
+  });
+
   it('keeps the flag after a restart', async () => {
     seedSavedRecord({ id: 'charger', status: 'active' });
     await renderSaved([CANCELLED]);
