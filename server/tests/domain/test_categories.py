@@ -1,20 +1,8 @@
-from datetime import date
-
 import pytest
 
 from certradar.domain.categories import classify_category
-from certradar.domain.enums import Category, RecordOrigin, Source
-from certradar.domain.records import SourceRecord
-
-
-def build_record(source=Source.RRA, **fields):
-    return SourceRecord(
-        source=source,
-        origin=RecordOrigin.LIST,
-        cert_number="TEST-1",
-        cert_date=date(2026, 3, 2),
-        **fields,
-    )
+from certradar.domain.enums import Category
+from tests.builders import build_record
 
 
 @pytest.mark.parametrize(
@@ -30,20 +18,20 @@ def build_record(source=Source.RRA, **fields):
     ],
 )
 def test_longest_kc_path_prefix_decides(agency_category, expected_category):
-    record = build_record(Source.KC, agency_category=agency_category)
+    record = build_record(agency_category=agency_category)
 
     assert classify_category(record) == expected_category
 
 
 def test_kc_path_precedes_product_name():
-    record = build_record(Source.KC, agency_category="어린이>완구", product_name="스마트폰")
+    record = build_record(agency_category="어린이>완구", product_name="스마트폰")
 
     assert classify_category(record) == Category.TOY
 
 
 def test_tablet_under_kc_laptop_path_is_a_tablet():
     record = build_record(
-        Source.KC, agency_category="정보·통신·사무기기>노트북컴퓨터", product_name="태블릿 PC"
+        agency_category="정보·통신·사무기기>노트북컴퓨터", product_name="태블릿 PC"
     )
 
     assert classify_category(record) == Category.TABLET
@@ -81,6 +69,8 @@ def test_model_prefix_does_not_apply_to_another_company():
         ("LAPTOP FAN COOLER", Category.COMPUTER),
         ("휴대폰 충전기", Category.POWER),
         ("유모차선풍기", Category.APPLIANCE),
+        ("Wireless Pressure Transmitter", Category.INDUSTRIAL),
+        ("차량용 후방카메라", Category.VEHICLE),
     ],
 )
 def test_last_term_decides(product_name, expected_category):
