@@ -47,9 +47,13 @@ def drop_database(database_name: str) -> None:
         connection.execute(text(f'DROP DATABASE IF EXISTS "{database_name}" WITH (FORCE)'))
 
 
+def generate_temporary_name() -> str:
+    return f"certradar_test_{secrets.token_hex(4)}"
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[URL]:
-    database_name = f"certradar_test_{secrets.token_hex(4)}"
+    database_name = generate_temporary_name()
     try:
         yield prepare_database(database_name)
     finally:

@@ -54,6 +54,11 @@ class DevEnvironment:
                 client = self.build_client_factory(source)(http_client)
                 run_daily_collection(self.session_factory, client, self.clock)
 
+    def collect_samples(self, date_range: DateRange) -> None:
+        """Publish the samples of `date_range` on the stand-in, and collect them."""
+        self.stand_in.put_records(generate_history(SAMPLE_SEED, date_range))
+        self.collect_sources()
+
 
 @contextmanager
 def open_environment(

@@ -9,7 +9,7 @@ from fastapi import APIRouter, Depends, HTTPException, Request, status
 from certradar.api.context import Context
 from certradar.api.schemas.common import ApiModel
 from certradar.database.engine import SessionFactory
-from certradar.database.storage import load_stored_records
+from certradar.database.source_records import load_stored_records
 from certradar.domain.enums import RecordOrigin, Source
 from certradar.domain.records import SourceRecord
 from dev.environment import DevEnvironment

@@ -1,10 +1,10 @@
 """The tests' fixed clock, and records with valid defaults."""
 
 import itertools
-from datetime import datetime
+from datetime import date, datetime
 
 from certradar.domain.enums import RecordOrigin, Source
-from certradar.domain.periods import KST
+from certradar.domain.periods import KST, DateRange
 from certradar.domain.records import SourceRecall, SourceRecord
 
 NOW = datetime(2027, 1, 8, 16, 10, tzinfo=KST)
@@ -38,3 +38,7 @@ def build_recall(**values):
     return SourceRecall(
         **{"recall_uid": str(next(_serial_numbers)), "publish_date": TODAY} | values
     )
+
+
+def build_january_range(first_day, last_day):
+    return DateRange(date(2027, 1, first_day), date(2027, 1, last_day))

@@ -12,7 +12,12 @@ from certradar.database.recalls import store_recalls
 from certradar.database.storage import store_records
 from certradar.domain.enums import RunKind, RunState
 from certradar.domain.ids import build_certification_id
-from dev.databases import DatabaseSetupError, create_temporary_database
+from dev.databases import (
+    DatabaseSetupError,
+    create_temporary_database,
+    drop_database,
+    generate_temporary_name,
+)
 from tests.builders import NOW, TODAY, FakeClock, build_recall, build_record
 
 pytest_plugins = ["tests.collector_fixtures"]
@@ -28,6 +33,14 @@ def database_url():
             yield url.render_as_string(hide_password=False)
     except DatabaseSetupError as error:
         pytest.exit(str(error))
+
+
+@pytest.fixture
+def database_name():
+    """An unused name. A database that the test creates under it is dropped afterwards."""
+    database_name = generate_temporary_name()
+    yield database_name
+    drop_database(database_name)
 
 
 @pytest.fixture(scope="session")

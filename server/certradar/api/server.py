@@ -24,7 +24,6 @@ logger = logging.getLogger(__name__)
 def run_server(*, host: str, port: int, worker_count: int) -> None:
     """Serve until a signal arrives. Raises `ValidationError` when a setting is invalid."""
     # Each worker reads the settings again, where an invalid one would only produce a traceback.
-    DatabaseSettings()
     ApiSettings()
     factory_name = f"{__name__}:{create_app_from_environment.__name__}"
     run_uvicorn(factory_name, host=host, port=port, worker_count=worker_count)

@@ -5,7 +5,8 @@ from pathlib import Path
 from typing import Annotated, Self
 
 from pydantic import DirectoryPath, Field, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from certradar.settings import CommaSeparatedList, EnvironmentSettings
 
 # HS256 needs a key as long as its hash.
 MIN_SECRET_LENGTH = 32
@@ -13,25 +14,16 @@ MIN_SECRET_LENGTH = 32
 _TokenSecret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]
 
 
-class TokenSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class TokenSettings(EnvironmentSettings):
     admin_token_secret: _TokenSecret
 
 
-class ApiSettings(BaseSettings):
+class ApiSettings(EnvironmentSettings):
     """The admin routes are mounted only when `admin_token_secret` is set."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
-    cors_origins: Annotated[list[str], NoDecode] = []
+    cors_origins: CommaSeparatedList[str] = Field(default=[])
     admin_token_secret: _TokenSecret | None = None
     upload_directory: DirectoryPath | None = None
-
-    @field_validator("cors_origins", mode="before")
-    @classmethod
-    def split_origins(cls, value: str | list[str]) -> list[str]:
-        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("upload_directory")
     @classmethod

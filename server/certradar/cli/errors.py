@@ -24,9 +24,9 @@ def exit_on_failure() -> Iterator[None]:
         raise _report_failure(describe_error(error)) from None
 
 
-def _report_failure(message: str) -> typer.Exit:
+def _report_failure(message: str) -> SystemExit:
     typer.echo(f"Error: {message}", err=True)
-    return typer.Exit(code=1)
+    return SystemExit(1)
 
 
 def _describe_settings_error(error: ValidationError) -> str:

@@ -9,7 +9,7 @@ from certradar.database.engine import SessionFactory
 from certradar.database.maintenance import analyze_tables
 from certradar.database.models import SyncRun
 from certradar.database.run_locks import RunGroup, RunLock
-from certradar.database.storage import list_records_without_detail
+from certradar.database.source_records import list_records_without_detail
 from certradar.domain.date_slices import split_date_range
 from certradar.domain.enums import RunKind
 from certradar.domain.periods import Clock, DateRange

@@ -1,5 +1,6 @@
 """Builds the agency clients, and makes background runs yield to more urgent ones."""
 
+import time
 from collections.abc import Callable
 from functools import partial
 
@@ -8,14 +9,17 @@ import httpx
 from certradar.collector.errors import CollectorError
 from certradar.collector.settings import SourceSettings
 from certradar.database.engine import SessionFactory
-from certradar.database.run_locks import RunGroup, RunLock, wait_until_released
+from certradar.database.run_locks import RunGroup, RunLock, is_any_lock_held, wait_until_released
 from certradar.domain.enums import Source
 from certradar.domain.periods import Clock
 from certradar.sources.kc.client import KcClient
 from certradar.sources.protocol import SourceClient
-from certradar.sources.rra.client import RraClient
+from certradar.sources.rra.client import RRA_REQUEST_INTERVAL_SECONDS, RraClient
 
 ClientFactory = Callable[[httpx.Client], SourceClient]
+
+# Follows the other run's last request by the longer of the two agencies' intervals.
+RESUME_DELAY_SECONDS = RRA_REQUEST_INTERVAL_SECONDS
 
 _HIGHER_PRIORITY_GROUPS = {
     RunGroup.RECHECK: [RunGroup.SCHEDULED],
@@ -40,6 +44,10 @@ def create_background_http_client(
     The urgent run therefore starts at once, and the agency sees one run's request rate.
     """
     locks = [RunLock(other_group, source) for other_group in _HIGHER_PRIORITY_GROUPS[group]]
-    return httpx.Client(
-        event_hooks={"request": [lambda _: wait_until_released(session_factory, locks)]}
-    )
+
+    def wait_for_other_runs(_request: httpx.Request) -> None:
+        while is_any_lock_held(session_factory, locks):
+            wait_until_released(session_factory, locks)
+            time.sleep(RESUME_DELAY_SECONDS)
+
+    return httpx.Client(event_hooks={"request": [wait_for_other_runs]})

@@ -1,22 +1,22 @@
 """Completes listed records with their details, and stores them in batches."""
 
 from collections.abc import Iterator, Sequence
+from functools import partial
 
 from more_itertools import chunked
 
 from certradar.collector.progress import track_progress
 from certradar.collector.run_state import RunRecorder
-from certradar.database.storage import load_stored_records
+from certradar.database.source_records import find_record_with_detail, load_stored_records
 from certradar.domain.details import needs_detail
 from certradar.domain.enums import RunKind
 from certradar.domain.records import SourceRecord
-from certradar.sources.errors import SourceFormatError, SourceUnavailableError
+from certradar.sources.details import DetailCircuitBreaker
 from certradar.sources.protocol import SourceClient
 from certradar.sources.results import FetchResult, RejectedRow
 
 # At one request a second, a failure discards less than two minutes of requests.
 DETAIL_BATCH_SIZE = 100
-MAX_CONSECUTIVE_ERROR_COUNT = 3
 
 
 def store_with_details(
@@ -51,19 +51,20 @@ def store_details(
 def _fetch_details(
     recorder: RunRecorder, client: SourceClient, records: Sequence[SourceRecord]
 ) -> Iterator[SourceRecord]:
-    consecutive_error_count = 0
+    circuit_breaker = DetailCircuitBreaker(partial(_is_detail_route_working, recorder, client))
     for record in track_progress(records, "Fetching details", recorder.report_progress):
-        try:
-            detail = client.fetch_detail(record)
-            consecutive_error_count = 0
-        except (SourceFormatError, SourceUnavailableError) as error:
-            # One number whose detail always fails must not fail every later run.
-            consecutive_error_count += 1
-            if consecutive_error_count == MAX_CONSECUTIVE_ERROR_COUNT:
-                raise
-            detail = RejectedRow(f"detail {record.cert_number}", str(error))
+        detail = circuit_breaker.send_request(
+            f"detail {record.cert_number}", partial(client.fetch_detail, record)
+        )
         if isinstance(detail, RejectedRow):
             recorder.report_rejected_rows([detail])
             yield record
         else:
             yield detail
+
+
+def _is_detail_route_working(recorder: RunRecorder, client: SourceClient) -> bool:
+    """Request a detail that was read before. Raises `SourceError` when that request fails too."""
+    with recorder.session_factory() as session:
+        record = find_record_with_detail(session, client.source)
+    return record is not None and not isinstance(client.fetch_detail(record), RejectedRow)

@@ -82,6 +82,9 @@ class RunRecorder:
         with self.session_factory.begin() as session:
             counts = store_records(session, records, kind=kind, now=self.clock())
             add_counts(session.get_one(SyncRun, self.run_id), len(records), counts)
+            # A backfill lasts for days, and searches are slower until the indexes are flushed.
+            if kind is RunKind.BACKFILL:
+                flush_search_indexes(session)
 
     def report_rejected_rows(self, rows: Sequence[RejectedRow]) -> None:
         if not rows:

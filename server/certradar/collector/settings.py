@@ -1,26 +1,22 @@
 """Environment variables for the agency clients and for alert mail."""
 
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, model_validator
 
+from certradar.settings import CommaSeparatedList, EnvironmentSettings
 from certradar.sources.kc.client import KC_BASE_URL
 from certradar.sources.rra.client import RRA_BASE_URL
 
 
-class SourceSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class SourceSettings(EnvironmentSettings):
     kc_api_key: SecretStr | None = None
     kc_base_url: HttpUrl = HttpUrl(KC_BASE_URL)
     rra_base_url: HttpUrl = HttpUrl(RRA_BASE_URL)
 
 
-class MailSettings(BaseSettings):
+class MailSettings(EnvironmentSettings):
     """Alerts are only logged while `mail_server` is unset."""
-
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     mail_server: str | None = None
     mail_port: int = Field(default=587, ge=1, le=65535)
@@ -28,12 +24,7 @@ class MailSettings(BaseSettings):
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
     mail_from: EmailStr | None = None
-    mail_to: Annotated[list[EmailStr], NoDecode] = []
-
-    @field_validator("mail_to", mode="before")
-    @classmethod
-    def split_addresses(cls, value: str | list[str]) -> list[str]:
-        return value.replace(",", " ").split() if isinstance(value, str) else value
+    mail_to: CommaSeparatedList[EmailStr] = Field(default=[])
 
     @model_validator(mode="after")
     def require_complete_settings(self) -> Self:

@@ -1,5 +1,6 @@
 """Checks with a few requests, and no writes, that an agency answers in the expected format."""
 
+from calendar import FRIDAY
 from collections.abc import Callable, Iterator
 from datetime import date, timedelta
 from itertools import count
@@ -16,7 +17,6 @@ from certradar.sources.results import FetchResult, RecordT, RejectedRow
 
 SAMPLE_DAY_COUNT = 3
 MAX_REQUEST_COUNT = 8
-FRIDAY = 4
 
 
 def check_source(create_client: ClientFactory, today: date) -> Iterator[str]:

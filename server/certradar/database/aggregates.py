@@ -17,7 +17,7 @@ from certradar.database.models import (
     RegisterSummary,
     StatShare,
 )
-from certradar.database.write_lock import acquire_write_lock
+from certradar.database.write_lock import acquire_write_lock, try_acquire_write_lock
 from certradar.domain.count_deltas import CountDeltas, CountedRecord, DeltaCounter
 from certradar.domain.periods import get_kst_date
 from certradar.domain.stat_periods import list_reassigned_dates
@@ -49,17 +49,34 @@ def apply_record_changes(
 def refresh_stale_statistics(session: Session, now: datetime) -> None:
     """Move the periods of `StatShare` to the KST date of `now`, which changes with no write."""
     today = get_kst_date(now)
-    if session.scalar(select(RegisterSummary.period_end_date)) == today:
+    if _get_period_end_date(session) == today:
         return
     acquire_write_lock(session)
     # Read again: another transaction may have moved the periods while this one waited.
-    period_end_date = session.scalar(select(RegisterSummary.period_end_date)) or today
+    period_end_date = _get_period_end_date(session) or today
     records = _list_counted_records(session, list_reassigned_dates(period_end_date, today))
     deltas = CountDeltas()
     deltas.remove_records(records, period_end_date)
     deltas.add_records(records, today)
     _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
     upsert_rows(session, RegisterSummary, [{"id": 1, "period_end_date": today}])
+
+
+def try_refresh_statistics(session: Session, now: datetime) -> date:
+    """Refresh unless a writer is active, and return the date on which the periods then end.
+
+    A rebuild holds the write lock for far longer than a request can wait.
+    """
+    today = get_kst_date(now)
+    period_end_date = _get_period_end_date(session) or today
+    if period_end_date == today or not try_acquire_write_lock(session):
+        return period_end_date
+    refresh_stale_statistics(session, now)
+    return today
+
+
+def _get_period_end_date(session: Session) -> date | None:
+    return session.scalar(select(RegisterSummary.period_end_date))
 
 
 def _list_counted_records(session: Session, dates: Sequence[date]) -> list[CountedRecord]:

@@ -1,8 +1,10 @@
-"""Engines and sessions. Only entry points call these functions."""
+"""Engines and sessions. Only entry points create engines."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
+from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -34,6 +36,12 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
+@contextmanager
+def connect_with_autocommit(session_factory: SessionFactory) -> Iterator[Connection]:
+    with session_factory() as session:
+        yield session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def _create_psycopg_engine(
     database_url: str | URL, *, statement_timeout_ms: int, **pool_options: Any
 ) -> Engine:
@@ -42,6 +50,8 @@ def _create_psycopg_engine(
         # Parameters hold query text and requested ids, which must not reach a log.
         hide_parameters=True,
         connect_args={
+            # Connecting would otherwise crash on SQL_ASCII, the default in the C locale.
+            "client_encoding": "utf8",
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # A prepared statement gets a generic plan, which ignores a search term's frequency.
             "prepare_threshold": None,

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
 from certradar.database.certification_rows import build_stored_record
+from certradar.database.engine import SessionFactory, connect_with_autocommit
 from certradar.database.models import (
     Base,
     Certification,
@@ -24,10 +25,18 @@ from certradar.database.write_lock import acquire_write_lock
 REBUILD_BATCH_SIZE = 10_000
 AGGREGATE_MODELS = (Company, CompanyMonthly, CompanyShare, DailyStats, RegisterSummary, StatShare)
 
+_TABLE_NAMES = ", ".join(Base.metadata.tables)
+
 
 def analyze_tables(session: Session) -> None:
     """Refresh the planner's statistics after a bulk load, without waiting for autovacuum."""
-    session.execute(text(f"ANALYZE {', '.join(Base.metadata.tables)}"))
+    session.execute(text(f"ANALYZE {_TABLE_NAMES}"))
+
+
+def vacuum_tables(session_factory: SessionFactory) -> None:
+    """Remove dead rows, merge the search indexes' pending lists and refresh the statistics."""
+    with connect_with_autocommit(session_factory) as connection:
+        connection.execute(text(f"VACUUM ANALYZE {_TABLE_NAMES}"))
 
 
 def rebuild_records(session: Session, now: datetime) -> Iterator[int]:

@@ -31,7 +31,6 @@ def store_recalls(session: Session, recalls: Sequence[SourceRecall]) -> StoreCou
     return StoreCounts(
         inserted=len(written_ids - stored_rows.keys()),
         updated=len(written_ids & stored_rows.keys()),
-        skipped=len(recalls) - len(written_ids),
     )
 
 

@@ -9,17 +9,18 @@ from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from enum import Enum
 
-from sqlalchemy import Connection, func, select
+from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 
-from certradar.database.engine import SessionFactory
+from certradar.database.engine import SessionFactory, connect_with_autocommit
 from certradar.domain.enums import RunKind, Source
+from certradar.domain.schedule import SCHEDULED_KINDS
 
 
 class RunGroup(Enum):
     """Run kinds that exclude each other."""
 
-    SCHEDULED = (RunKind.DAILY, RunKind.HOURLY)
+    SCHEDULED = SCHEDULED_KINDS
     RECHECK = (RunKind.RECHECK,)
     BACKFILL = (RunKind.BACKFILL,)
     IMPORT = (RunKind.IMPORT,)
@@ -42,7 +43,8 @@ def hold_run_lock(
     session_factory: SessionFactory, lock: RunLock, *, is_blocking: bool
 ) -> Iterator[bool]:
     """Hold `lock` for the block, and yield whether it was acquired."""
-    with _connect_with_autocommit(session_factory) as connection:
+    # A run can last hours, and a transaction left open that long can hit server timeouts.
+    with connect_with_autocommit(session_factory) as connection:
         if is_blocking:
             connection.execute(select(func.pg_advisory_lock(lock.key)))
         elif not connection.scalar(select(func.pg_try_advisory_lock(lock.key))):
@@ -56,15 +58,14 @@ def hold_run_lock(
                 connection.execute(select(func.pg_advisory_unlock(lock.key)))
 
 
+def is_any_lock_held(session_factory: SessionFactory, locks: list[RunLock]) -> bool:
+    with connect_with_autocommit(session_factory) as connection:
+        attempts = [func.pg_try_advisory_xact_lock_shared(lock.key) for lock in locks]
+        return not all(connection.execute(select(*attempts)).one())
+
+
 def wait_until_released(session_factory: SessionFactory, locks: list[RunLock]) -> None:
     """Block while another connection holds one of `locks`."""
-    with _connect_with_autocommit(session_factory) as connection:
+    with connect_with_autocommit(session_factory) as connection:
         for lock in locks:
             connection.execute(select(func.pg_advisory_xact_lock_shared(lock.key)))
-
-
-@contextmanager
-def _connect_with_autocommit(session_factory: SessionFactory) -> Iterator[Connection]:
-    # A run can last hours, and a transaction left open that long can hit server timeouts.
-    with session_factory() as session:
-        yield session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

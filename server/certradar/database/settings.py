@@ -3,14 +3,13 @@
 from contextlib import suppress
 
 from pydantic import field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+from certradar.settings import EnvironmentSettings
 
-class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
+class DatabaseSettings(EnvironmentSettings):
     database_url: str
 
     @field_validator("database_url")

@@ -18,10 +18,9 @@ from certradar.database.models import Certification
 from certradar.database.notifications import notify_new_records
 from certradar.database.write_lock import acquire_write_lock
 from certradar.domain.count_deltas import CountedRecord
-from certradar.domain.enums import RecordOrigin, RunKind, Source
+from certradar.domain.enums import RunKind
 from certradar.domain.ids import build_certification_id
 from certradar.domain.merge import merge_record
-from certradar.domain.periods import DateRange
 from certradar.domain.records import SourceRecord, StoreCounts, StoredRecord
 
 
@@ -60,11 +59,11 @@ def store_records(
         apply_record_changes(session, removed=removed, added=added, now=now)
     _set_updated_at(session, unchanged_ids, now)
     notify_new_records(session, [stored.record for stored in new_records if stored.discovered_at])
-    updated_count = len(changed_records) + len(unchanged_ids)
-    return StoreCounts(len(new_records), updated_count, len(certifications) - updated_count)
+    return StoreCounts(inserted=len(new_records), updated=len(changed_records) + len(unchanged_ids))
 
 
 def _insert_records(session: Session, records: Sequence[StoredRecord]) -> list[CountedRecord]:
+    # Rows are built lazily, so that building overlaps with the COPY.
     copied_rows, counted_rows = tee(map(build_row, records))
     copy_rows(session, Certification, copied_rows)
     return list(map(build_counted_record, counted_rows))
@@ -75,33 +74,6 @@ def overwrite_records(session: Session, records: Iterable[StoredRecord]) -> list
     rows = list(map(build_row, records))
     upsert_rows(session, Certification, rows)
     return list(map(build_counted_record, rows))
-
-
-def load_stored_records(
-    session: Session, source: Source, cert_numbers: Collection[str]
-) -> dict[str, SourceRecord]:
-    """Return the stored records among `cert_numbers`, by number."""
-    ids = [build_certification_id(source, cert_number) for cert_number in cert_numbers]
-    return {
-        certification.cert_number: build_stored_record(certification).record
-        for certification in _load_certifications(session, ids).values()
-    }
-
-
-def list_records_without_detail(
-    session: Session, source: Source, date_range: DateRange
-) -> list[SourceRecord]:
-    """Return the listed records whose detail page was never read, newest first."""
-    certifications = session.scalars(
-        select(Certification)
-        .where(
-            Certification.source == source,
-            Certification.origin == RecordOrigin.LIST,
-            Certification.cert_date.between(date_range.start, date_range.end),
-        )
-        .order_by(Certification.cert_date.desc(), Certification.id.desc())
-    )
-    return [build_stored_record(certification).record for certification in certifications]
 
 
 def _load_certifications(session: Session, ids: Collection[str]) -> dict[str, Certification]:

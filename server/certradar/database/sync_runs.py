@@ -22,7 +22,7 @@ def create_collection_run(
     run = SyncRun(
         source=source,
         kind=plan.kind,
-        state=RunState.PENDING,
+        state=RunState.RUNNING,
         run_date=get_kst_date(now),
         started_at=now,
         attempt=plan.attempt,

@@ -10,6 +10,7 @@ from typing import NamedTuple
 from certradar.domain.companies import normalize_company_name, strip_branch
 from certradar.domain.enums import Category, CompanyScope, Source, StatScope
 from certradar.domain.months import format_month
+from certradar.domain.records import MAX_COMPANY_NAME_LENGTH
 from certradar.domain.stat_periods import list_stat_periods
 
 ALL_SOURCES = "all"
@@ -75,7 +76,9 @@ def _list_company_keys(record: CountedRecord) -> Iterator[tuple[CompanyScope, st
     """Yield (scope, key, spelling)."""
     yield CompanyScope.CATEGORY, record.category, ""
     yield CompanyScope.COUNTRY, record.country_of_origin or UNKNOWN_COUNTRY, ""
-    names = {CompanyScope.NAME: record.company_name, CompanyScope.MANUFACTURER: record.manufacturer}
+    # RRA's manufacturer field can list many plants, and would not fit in the primary key.
+    manufacturer = (record.manufacturer or "")[:MAX_COMPANY_NAME_LENGTH]
+    names = {CompanyScope.NAME: record.company_name, CompanyScope.MANUFACTURER: manufacturer}
     for scope, name in names.items():
         if name and (normalized_name := normalize_company_name(name)):
             yield scope, normalized_name, strip_branch(name)

@@ -1,7 +1,7 @@
 """Divides a run's dates into the slices that one list request covers."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 
 from more_itertools import chunked, consecutive_groups
 
@@ -9,8 +9,10 @@ from certradar.domain.periods import DateRange
 
 
 def list_uncovered_days(date_range: DateRange, covered_ranges: Sequence[DateRange]) -> list[date]:
-    days = (date_range.start + timedelta(days=offset) for offset in range(date_range.day_count))
-    return [day for day in days if not any(day in covered for covered in covered_ranges)]
+    covered_ordinals: set[int] = set()
+    for covered in covered_ranges:
+        covered_ordinals.update(range(covered.start.toordinal(), covered.end.toordinal() + 1))
+    return [day for day in date_range.list_days() if day.toordinal() not in covered_ordinals]
 
 
 def split_date_range(

@@ -2,10 +2,8 @@
 
 from certradar.domain.countries import get_country_code
 from certradar.domain.enums import RecordOrigin
-from certradar.domain.records import SourceRecord
+from certradar.domain.records import TRUNCATION_MARK, SourceRecord
 from certradar.domain.text import normalize_text
-
-TRUNCATION_MARK = "..."
 
 
 def needs_detail(listed: SourceRecord, stored: SourceRecord | None) -> bool:

@@ -9,7 +9,8 @@ from certradar.domain.status import classify_status
 
 _HISTORY_KINDS = (RunKind.BACKFILL, RunKind.IMPORT)
 _ORIGINS_BY_AUTHORITY = [RecordOrigin.FILE, RecordOrigin.LIST, RecordOrigin.DETAIL]
-_TEXT_FIELDS = (
+_OPTIONAL_FIELDS = (
+    "agency_status",
     "product_name",
     "model_name",
     "derived_models",
@@ -42,15 +43,28 @@ def merge_record(
     )
 
 
+def fill_omitted_values(record: SourceRecord, fallback: SourceRecord) -> SourceRecord:
+    """Return `record` with the values that only `fallback`, another reading of it, has."""
+    values = {name: getattr(record, name) or getattr(fallback, name) for name in _OPTIONAL_FIELDS}
+    if _has_importer(fallback) and not _has_importer(record):
+        values["company_name"] = fallback.company_name
+    return replace(record, **values)
+
+
+def _has_importer(record: SourceRecord) -> bool:
+    # A KC row that omits its importer has its manufacturer as company_name.
+    return record.source is Source.KC and record.company_name not in (None, record.manufacturer)
+
+
 def _merge_values(stored: SourceRecord, incoming: SourceRecord) -> SourceRecord:
     # RRA cuts long values in its lists, so list text only fills empty fields.
     is_rra_list_row = incoming.source is Source.RRA and incoming.origin is RecordOrigin.LIST
     preferred, fallback = (stored, incoming) if is_rra_list_row else (incoming, stored)
     return replace(
-        incoming,
+        fill_omitted_values(preferred, fallback),
+        cert_date=incoming.cert_date,
         origin=max(stored.origin, incoming.origin, key=_ORIGINS_BY_AUTHORITY.index),
         agency_status=_merge_agency_status(stored, incoming),
-        **{name: getattr(preferred, name) or getattr(fallback, name) for name in _TEXT_FIELDS},
     )
 
 

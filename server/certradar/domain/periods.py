@@ -36,6 +36,12 @@ class DateRange:
     def day_count(self) -> int:
         return (self.end - self.start).days + 1
 
+    def list_days(self) -> list[date]:
+        return [self.start + timedelta(days=offset) for offset in range(self.day_count)]
+
+
+ALL_DATES = DateRange(date.min, date.max)
+
 
 def get_current_time() -> datetime:
     """The system clock. Entry points pass it down as a `Clock`."""
@@ -49,7 +55,7 @@ def get_kst_date(timestamp: datetime) -> date:
 def get_period_range(period: Period, today: date) -> DateRange:
     """Return the window of `period`, which counts `today`. `Period.ALL` holds every date."""
     if period is Period.ALL:
-        return DateRange(date.min, date.max)
+        return ALL_DATES
     return DateRange(today - timedelta(days=_DAY_COUNTS[period] - 1), today)
 
 

@@ -5,6 +5,12 @@ from datetime import date, datetime
 
 from certradar.domain.enums import RecallType, RecordOrigin, Source
 
+# Both values are indexed, and a B-tree entry holds about 2,700 bytes.
+MAX_CERT_NUMBER_LENGTH = 100
+MAX_COMPANY_NAME_LENGTH = 300
+# Ends a value that RRA has cut in a list.
+TRUNCATION_MARK = "..."
+
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class SourceRecord:
@@ -55,15 +61,5 @@ class StoredRecord:
 
 @dataclass(frozen=True, slots=True)
 class StoreCounts:
-    """The outcome of storing. `skipped` counts file rows that yield to live data."""
-
     inserted: int = 0
     updated: int = 0
-    skipped: int = 0
-
-    def __add__(self, other: "StoreCounts") -> "StoreCounts":
-        return StoreCounts(
-            self.inserted + other.inserted,
-            self.updated + other.updated,
-            self.skipped + other.skipped,
-        )

@@ -12,13 +12,14 @@ from datetime import date, datetime, timedelta
 from dateutil.relativedelta import relativedelta
 
 from certradar.domain.enums import RunKind, Source
+from certradar.domain.months import get_month_index
 from certradar.domain.periods import DateRange
 from certradar.domain.schedule import (
     MAX_ATTEMPT_COUNT,
+    SCHEDULED_KINDS,
     PastRun,
     RunPlan,
     get_daily_due_time,
-    list_current_daily_runs,
     list_daily_success_dates,
 )
 
@@ -37,19 +38,21 @@ class _Recheck:
 def get_due_recheck(
     source: Source, now: datetime, past_runs: Sequence[PastRun], record_months: Sequence[date]
 ) -> RunPlan | None:
-    """Return the recheck to start at `now`, once the day's daily run has succeeded.
+    """Return the recheck to start at `now`, once a daily or hourly run has succeeded today.
 
     `past_runs` are the source's runs of at least one full cycle, oldest first. `record_months`
     holds the first day of each month in which the source has a record.
     """
-    if not any(run.has_succeeded for run in list_current_daily_runs(now, past_runs)):
+    day_start = get_daily_due_time(now)
+    # An hourly success counts, or a recall list that keeps failing would stop the rotation.
+    scheduled_runs = [run for run in past_runs if run.kind in SCHEDULED_KINDS]
+    if not any(run.has_succeeded and run.started_at >= day_start for run in scheduled_runs):
         return None
     recheck_runs = [run for run in past_runs if run.kind is RunKind.RECHECK]
     if any(not run.has_succeeded and now < run.retry_at for run in recheck_runs):
         return None
 
-    day_start = get_daily_due_time(now)
-    first_run_date = min(*list_daily_success_dates(past_runs), day_start.date())
+    first_run_date = min([*list_daily_success_dates(past_runs), day_start.date()])
     for recheck in _list_rechecks(source, day_start.date(), record_months):
         runs = [run for run in recheck_runs if _is_attempt_at(run, recheck)]
         if recheck.due_date < first_run_date or any(run.has_succeeded for run in runs):
@@ -81,5 +84,5 @@ def _list_rechecks(
 def _get_due_date(source: Source, month_end: date, today: date) -> date:
     is_recent_kc = source is Source.KC and (today - month_end).days < KC_RECENT_DAY_COUNT
     cycle_day_count = KC_RECENT_CYCLE_DAY_COUNT if is_recent_kc else FULL_CYCLE_DAY_COUNT
-    month_index = month_end.year * 12 + month_end.month
+    month_index = get_month_index(month_end)
     return today - timedelta(days=(today.toordinal() - month_index) % cycle_day_count)

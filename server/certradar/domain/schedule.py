@@ -7,6 +7,7 @@ from datetime import date, datetime, time, timedelta
 from certradar.domain.enums import RunKind, RunState
 from certradar.domain.periods import KST, DateRange, get_kst_date
 
+SCHEDULED_KINDS = (RunKind.DAILY, RunKind.HOURLY)
 DAILY_RUN_TIME = time(5, 0)
 FIRST_HOURLY_RUN_HOUR = 9
 LAST_HOURLY_RUN_HOUR = 21
@@ -72,13 +73,11 @@ def get_daily_due_time(now: datetime) -> datetime:
     return due_time if due_time <= now else due_time - timedelta(days=1)
 
 
-def list_current_daily_runs(now: datetime, past_runs: Sequence[PastRun]) -> list[PastRun]:
-    due_time = get_daily_due_time(now)
-    return [run for run in past_runs if run.kind is RunKind.DAILY and run.started_at >= due_time]
-
-
 def _get_due_daily_run(now: datetime, past_runs: Sequence[PastRun]) -> RunPlan | None:
-    daily_runs = list_current_daily_runs(now, past_runs)
+    due_time = get_daily_due_time(now)
+    daily_runs = [
+        run for run in past_runs if run.kind is RunKind.DAILY and run.started_at >= due_time
+    ]
     if any(run.has_succeeded for run in daily_runs):
         return None
     attempts = [run for run in daily_runs if run.attempt is not None]
@@ -93,8 +92,7 @@ def _get_due_hourly_run(now: datetime, past_runs: Sequence[PastRun]) -> RunPlan 
     if not FIRST_HOURLY_RUN_HOUR <= hour_start.hour <= LAST_HOURLY_RUN_HOUR:
         return None
     # A daily run reads the current day too, so it replaces the hourly run of its hour.
-    scheduled_kinds = (RunKind.DAILY, RunKind.HOURLY)
-    if any(run.kind in scheduled_kinds and run.started_at >= hour_start for run in past_runs):
+    if any(run.kind in SCHEDULED_KINDS and run.started_at >= hour_start for run in past_runs):
         return None
     today = hour_start.date()
     return RunPlan(RunKind.HOURLY, DateRange(today, today), attempt=1)

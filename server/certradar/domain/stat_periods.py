@@ -1,6 +1,6 @@
 """The periods for which statistics are kept counted."""
 
-from datetime import date, timedelta
+from datetime import date
 from enum import StrEnum
 from functools import lru_cache
 
@@ -40,10 +40,10 @@ def list_stat_periods(cert_date: date, today: date) -> tuple[StatPeriod, ...]:
 def list_reassigned_dates(old_today: date, new_today: date) -> list[date]:
     """Return the dates whose periods differ between `old_today` and `new_today`."""
     dates = {
-        date_range.start + timedelta(days=offset)
+        day
         for today in (old_today, new_today)
         for date_range in get_sliding_ranges(today).values()
-        for offset in range(date_range.day_count)
+        for day in date_range.list_days()
     }
     return sorted(
         day

@@ -1,6 +1,6 @@
 """Registrations over time, and change against the previous period."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, timedelta
 
@@ -61,12 +61,3 @@ def list_growing_categories(
     ]
     growing = [change for change in changes if change.gain > 0 and change.key != Category.OTHER]
     return sorted(growing, key=lambda change: (-change.gain, change.key))[:GROWING_CATEGORY_COUNT]
-
-
-def is_range_covered(date_range: DateRange, covered_ranges: Iterable[DateRange]) -> bool:
-    """Tell whether every day of `date_range` lies in one of `covered_ranges`."""
-    next_day = date_range.start
-    for covered_range in sorted(covered_ranges, key=lambda covered_range: covered_range.start):
-        if next_day in covered_range:
-            next_day = covered_range.end + timedelta(days=1)
-    return next_day > date_range.end

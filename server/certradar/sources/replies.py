@@ -1,10 +1,8 @@
 """Checks that both clients apply to a parsed reply as a whole."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import asdict, replace
 
 from certradar.domain.periods import DateRange
-from certradar.domain.records import SourceRecord
 from certradar.sources.errors import SourceFormatError
 from certradar.sources.results import FetchResult, RecordT, RejectedRow
 from certradar.sources.rows import RawRow, parse_iso_date
@@ -29,7 +27,7 @@ def reject_rows_outside_range(
         else:
             cause = f"{field_name} {day} is outside the requested range {range_text}"
             rejected_rows.append(RejectedRow(row.location, cause))
-    if len(rejected_rows) > len(remaining_rows):
+    if len(rejected_rows) > len(remaining_rows) and len(rows) >= _MIN_ROW_COUNT_FOR_FORMAT_ERROR:
         raise SourceFormatError(
             f"{reply_name} ignored the date filter: "
             f"{len(rejected_rows)} of {len(rows)} rows are outside {range_text}"
@@ -53,20 +51,3 @@ def build_fetch_result(
             f"{result.rejected_rows[0]}"
         )
     return result
-
-
-def merge_detail(
-    listed_record: SourceRecord, detail: SourceRecord | RejectedRow
-) -> SourceRecord | RejectedRow:
-    """Complete `detail` with the values that only `listed_record` has."""
-    if isinstance(detail, RejectedRow):
-        return detail
-    if detail.cert_number != listed_record.cert_number:
-        return RejectedRow(
-            f"detail {listed_record.cert_number}",
-            f"the reply describes another cert_number, {detail.cert_number}",
-        )
-    values = {name: value for name, value in asdict(detail).items() if value}
-    # A number can be listed again under a later date while its detail keeps the first one.
-    values["cert_date"] = max(listed_record.cert_date, detail.cert_date)
-    return replace(listed_record, **values)

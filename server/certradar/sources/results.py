@@ -1,5 +1,6 @@
 """What a client returns: the valid records, and the rows that it could not use."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
@@ -27,3 +28,10 @@ class FetchResult(Generic[RecordT]):
     @property
     def row_count(self) -> int:
         return len(self.records) + len(self.rejected_rows)
+
+
+def concatenate_results(results: Sequence[FetchResult[RecordT]]) -> FetchResult[RecordT]:
+    return FetchResult(
+        [record for result in results for record in result.records],
+        [row for result in results for row in result.rejected_rows],
+    )

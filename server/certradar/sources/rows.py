@@ -5,15 +5,12 @@ from dataclasses import dataclass
 from datetime import date
 
 from certradar.domain.enums import RecordOrigin, Source
-from certradar.domain.records import SourceRecord
+from certradar.domain.records import MAX_CERT_NUMBER_LENGTH, MAX_COMPANY_NAME_LENGTH, SourceRecord
 from certradar.sources.results import RejectedRow
 from certradar.sources.text import clean_text, split_lines, split_list
 
 # Older than either register, so an earlier date is a placeholder or a typing error.
 MIN_DATE = date(1960, 1, 1)
-# Both values are indexed, and a B-tree entry holds about 2,700 bytes.
-MAX_CERT_NUMBER_LENGTH = 100
-MAX_COMPANY_NAME_LENGTH = 300
 
 
 class InvalidValueError(ValueError):

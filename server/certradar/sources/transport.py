@@ -23,13 +23,13 @@ class AgencyTransport:
     headers: Mapping[str, str] = field(repr=False)
     request_interval_seconds: float
     redirect_cause: str
-    _next_request_time: float = field(default=0.0, init=False)
 
     def fetch_body(
         self, method: str, path: str, parameters: Mapping[str, str], timeout_seconds: float
     ) -> bytes:
         """Send `parameters` as the query of a GET or the form of a POST, and return the body."""
-        time.sleep(max(self._next_request_time - time.monotonic(), 0))
+        # The first request waits too, because another run may just have sent its last one.
+        time.sleep(self.request_interval_seconds)
         try:
             return self._send_request(method, path, parameters, timeout_seconds)
         except (httpx.TimeoutException, TimeoutError) as error:
@@ -44,8 +44,6 @@ class AgencyTransport:
             raise SourceUnavailableError(
                 f"{self.source} {path} connection failed: {error}"
             ) from error
-        finally:
-            self._next_request_time = time.monotonic() + self.request_interval_seconds
 
     def _send_request(
         self, method: str, path: str, parameters: Mapping[str, str], timeout_seconds: float

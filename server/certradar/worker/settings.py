@@ -1,11 +1,10 @@
 """Environment variables for the Celery broker."""
 
 from pydantic import RedisDsn
-from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from certradar.settings import EnvironmentSettings
 
 
-class BrokerSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class BrokerSettings(EnvironmentSettings):
     redis_url: RedisDsn
     redis_key_prefix: str = "certradar:"

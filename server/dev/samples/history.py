@@ -1,7 +1,7 @@
 """The dev database's samples: about 20,000 records in three years, some on every day."""
 
 from calendar import SATURDAY
-from datetime import date, timedelta
+from datetime import date
 from random import Random
 
 from certradar.domain.periods import DateRange
@@ -18,10 +18,9 @@ MEAN_WEEKEND_RECORD_COUNT = 5
 
 def generate_history(seed: int, date_range: DateRange) -> list[SourceRecord]:
     pool = build_company_pool(seed, COMPANY_COUNT)
-    days = (date_range.start + timedelta(offset) for offset in range(date_range.day_count))
     return [
         record
-        for day in days
+        for day in date_range.list_days()
         for record in generate_day_records(seed, day, pool, _draw_record_count(seed, day))
     ]
 

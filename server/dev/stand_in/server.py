@@ -19,41 +19,32 @@ _SHUTDOWN_POLL_SECONDS = 0.02
 
 
 class AgencyStandIn:
-    """Serves both agencies at `base_url`, between `start` and `stop` or in a `with` block."""
+    """Serves both agencies at `base_url`, inside a `with` block."""
 
     api_key = kc.API_KEY
 
     def __init__(
-        self,
-        records: Iterable[SourceRecord] = (),
-        recalls: Iterable[SourceRecall] = (),
-        port: int = 0,
+        self, records: Iterable[SourceRecord] = (), recalls: Iterable[SourceRecall] = ()
     ) -> None:
-        self._server = _Server(port)
+        self._server = _Server()
         self.base_url = f"http://{_HOST}:{self._server.server_port}"
         self.put_records(records)
         self.put_recalls(recalls)
 
     def __enter__(self) -> Self:
-        self.start()
+        threading.Thread(
+            target=self._server.serve_forever, args=[_SHUTDOWN_POLL_SECONDS], daemon=True
+        ).start()
         return self
 
     def __exit__(self, *_exception_info: object) -> None:
-        self.stop()
+        self._server.stop_event.set()
+        self._server.shutdown()
+        self._server.server_close()
 
     @property
     def requests(self) -> list[LoggedRequest]:
         return self._server.requests
-
-    def start(self) -> None:
-        threading.Thread(
-            target=self._server.serve_forever, args=[_SHUTDOWN_POLL_SECONDS], daemon=True
-        ).start()
-
-    def stop(self) -> None:
-        self._server.stop_event.set()
-        self._server.shutdown()
-        self._server.server_close()
 
     def put_records(
         self, records: Iterable[SourceRecord], registered_date: date | None = None
@@ -75,8 +66,8 @@ class AgencyStandIn:
 
 
 class _Server(ThreadingHTTPServer):
-    def __init__(self, port: int) -> None:
-        super().__init__((_HOST, port), _RequestHandler)
+    def __init__(self) -> None:
+        super().__init__((_HOST, 0), _RequestHandler)
         self.register = Register()
         self.faults: dict[Source, Fault | None] = {}
         self.requests: list[LoggedRequest] = []

@@ -1,5 +1,7 @@
 from datetime import datetime, timedelta
 
+import pytest
+
 from certradar.domain.enums import RunKind, RunState, Source
 from tests.builders import NOW, TODAY, build_record
 
@@ -82,27 +84,17 @@ def test_major_brand_items_leave_out_other_companies(client, create_certificatio
     assert get_model_names(client.get("/home").json()["majorBrandItems"]) == ["BRAND"]
 
 
-def test_major_brand_record_that_surfaced_today_leads_despite_its_date(
-    client, create_certification
+@pytest.mark.parametrize(
+    ("kind", "expected_model_names"),
+    [
+        (RunKind.RECHECK, ["OLD", "YESTERDAY"]),
+        (RunKind.BACKFILL, ["YESTERDAY", "OLD"]),
+        (RunKind.IMPORT, ["YESTERDAY", "OLD"]),
+    ],
+)
+def test_old_major_brand_record_stored_today_is_first_unless_it_is_history(
+    client, create_certification, kind, expected_model_names
 ):
-    yesterday = NOW - timedelta(days=1)
-    create_certification(
-        company_name="삼성전자(주)",
-        model_name="YESTERDAY",
-        cert_date=yesterday.date(),
-        now=yesterday,
-    )
-    create_certification(
-        company_name="엘지전자(주)",
-        model_name="LATE",
-        cert_date=TODAY - timedelta(days=80),
-        kind=RunKind.RECHECK,
-    )
-
-    assert get_model_names(client.get("/home").json()["majorBrandItems"]) == ["LATE", "YESTERDAY"]
-
-
-def test_backfilled_major_brand_record_is_ordered_by_its_date(client, create_certification):
     yesterday = NOW - timedelta(days=1)
     create_certification(
         company_name="삼성전자(주)",
@@ -114,7 +106,7 @@ def test_backfilled_major_brand_record_is_ordered_by_its_date(client, create_cer
         company_name="엘지전자(주)",
         model_name="OLD",
         cert_date=TODAY - timedelta(days=80),
-        kind=RunKind.BACKFILL,
+        kind=kind,
     )
 
-    assert get_model_names(client.get("/home").json()["majorBrandItems"]) == ["YESTERDAY", "OLD"]
+    assert get_model_names(client.get("/home").json()["majorBrandItems"]) == expected_model_names

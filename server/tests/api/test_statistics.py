@@ -2,6 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
+from certradar.database.write_lock import acquire_write_lock
 from certradar.domain.enums import RunKind, Source
 from tests.builders import NOW, TODAY, build_record
 
@@ -67,6 +68,19 @@ def test_record_leaves_the_period_at_kst_midnight_without_a_write(
     statistics = get_statistics(period="1m")
 
     assert (statistics["total"], statistics["topCompanies"]) == (0, [])
+
+
+def test_writer_that_is_active_at_kst_midnight_leaves_the_previous_periods_readable(
+    get_statistics, clock, create_certification, session_factory
+):
+    create_certification(cert_date=TODAY - timedelta(days=29))
+    clock.now = NOW + timedelta(days=1)
+
+    with session_factory.begin() as writer_session:
+        acquire_write_lock(writer_session)
+        statistics = get_statistics(period="1m")
+
+    assert (statistics["total"], statistics["dateTo"]) == (1, TODAY.isoformat())
 
 
 def test_ranking_counts_only_the_chosen_source(get_statistics, create_certification):

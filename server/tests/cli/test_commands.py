@@ -1,9 +1,10 @@
 from datetime import date
 
 import jwt
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from certradar.database.models import Certification
+from certradar.database.models.search_columns import get_token_index_name
 from certradar.domain.enums import Category
 from certradar.domain.periods import get_current_time, get_kst_date
 from tests.builders import build_record
@@ -59,6 +60,18 @@ def test_rebuild_applies_the_current_rules(
 
     assert result.exit_code == 0
     assert list_certifications()[0].category is Category.TOY
+
+
+def test_rebuild_leaves_no_pending_search_index_entries(
+    run_command, create_certification, session_factory
+):
+    create_certification(product_name="완구")
+
+    run_command("rebuild")
+
+    index = func.to_regclass(get_token_index_name("certifications"))
+    with session_factory() as session:
+        assert session.scalar(select(func.gin_clean_pending_list(index))) == 0
 
 
 def test_create_token_prints_a_token_that_expires_after_the_given_hours(run_command):

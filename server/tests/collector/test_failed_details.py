@@ -47,8 +47,29 @@ def test_next_run_fetches_a_failed_detail(
     assert list_certifications()[0].origin is RecordOrigin.DETAIL
 
 
-def test_three_failed_details_in_a_row_fail_the_run(stand_in, collect_with_timeouts):
+def test_first_run_fails_when_no_detail_can_be_read(stand_in, collect_with_timeouts):
     stand_in.put_records(build_rra_records("SLOW-1", "SLOW-2", "SLOW-3"))
 
     with pytest.raises(SourceError, match="timed out"):
         collect_with_timeouts("SLOW")
+
+
+def test_three_failed_details_fail_the_run_when_a_known_detail_fails_too(
+    stand_in, commit_records, collect_with_timeouts
+):
+    commit_records(build_rra_records("SLOW-KNOWN"))
+    stand_in.put_records(build_rra_records("SLOW-1", "SLOW-2", "SLOW-3", "SLOW-KNOWN"))
+
+    with pytest.raises(SourceError, match="timed out"):
+        collect_with_timeouts("SLOW")
+
+
+def test_three_numbers_whose_details_always_fail_do_not_fail_later_runs(
+    stand_in, collect_with_timeouts
+):
+    stand_in.put_records(build_rra_records("SLOW-1", "FAST-1", "SLOW-2", "SLOW-3"))
+    collect_with_timeouts("SLOW")
+
+    run = collect_with_timeouts("SLOW")
+
+    assert (run.state, run.rejected) == (RunState.SUCCEEDED, 3)

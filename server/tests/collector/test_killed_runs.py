@@ -1,9 +1,11 @@
+import itertools
 import multiprocessing
 import signal
 from datetime import timedelta
 
+import httpx
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from certradar.collector.scheduled import run_due_collection
 from certradar.database.engine import create_batch_engine, create_session_factory
@@ -14,19 +16,25 @@ from tests.collector.request_hooks import create_hooked_client
 from tests.processes import TIMEOUT_SECONDS
 
 
-def collect_until_killed(database_url, create_client, clock, cert_number):
-    """Run in a child process, which gets SIGKILL when it requests `cert_number`."""
-    http_client = create_hooked_client(cert_number, lambda: signal.raise_signal(signal.SIGKILL))
-    session_factory = create_session_factory(create_batch_engine(database_url))
-    run_due_collection(session_factory, create_client(http_client), clock)
+def collect_until_killed(database_url, create_client, clock):
+    """Run in a child process, which gets SIGKILL just before it commits its second batch."""
+    engine = create_batch_engine(database_url)
+    batch_numbers = itertools.count(1)
+
+    @event.listens_for(engine, "after_cursor_execute", named=True)
+    def kill_after_second_batch(statement, **_arguments):
+        if "pg_notify" in statement and next(batch_numbers) == 2:
+            signal.raise_signal(signal.SIGKILL)
+
+    run_due_collection(create_session_factory(engine), create_client(httpx.Client()), clock)
 
 
 @pytest.fixture
-def kill_kc_run_at(database_url, batch_session_factory, client_factories, clock):
-    def kill_kc_run_at(cert_number):
+def kill_kc_run(database_url, batch_session_factory, client_factories, clock):
+    def kill_kc_run():
         process = multiprocessing.get_context("spawn").Process(
             target=collect_until_killed,
-            args=(database_url, client_factories[Source.KC], clock, cert_number),
+            args=(database_url, client_factories[Source.KC], clock),
             daemon=True,
         )
         process.start()
@@ -34,25 +42,20 @@ def kill_kc_run_at(database_url, batch_session_factory, client_factories, clock)
         assert process.exitcode == -signal.SIGKILL
         wait_until_released(batch_session_factory, [RunLock(RunGroup.SCHEDULED, Source.KC)])
 
-    return kill_kc_run_at
+    return kill_kc_run
 
 
 def test_retry_of_a_killed_run_stores_each_record_once(
-    stand_in, kill_kc_run_at, run_tick, list_runs, list_cert_numbers
+    stand_in, kill_kc_run, run_tick, list_runs, client
 ):
-    stand_in.put_records(
-        [
-            build_record(cert_number="DAY-1", cert_date=TODAY - timedelta(days=1)),
-            build_record(cert_number="DAY-0", cert_date=TODAY),
-        ]
-    )
-    kill_kc_run_at("DAY-0")
+    stand_in.put_records(build_record(cert_date=TODAY - timedelta(days=age)) for age in (1, 0))
+    kill_kc_run()
 
     run_tick(Source.KC, NOW + timedelta(minutes=20))
 
     outcomes = [(run.state, run.inserted) for run in list_runs()]
     assert outcomes == [(RunState.FAILED, 1), (RunState.SUCCEEDED, 1)]
-    assert list_cert_numbers() == ["DAY-0", "DAY-1"]
+    assert client.get("/home").json()["recordCounts"]["total"] == 2
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,9 @@
 from datetime import timedelta
+from random import Random
 
 import pytest
 
-from certradar.database.storage import list_records_without_detail, load_stored_records
+from certradar.database.source_records import list_records_without_detail, load_stored_records
 from certradar.domain.enums import RecordOrigin, RunKind, Source, Status
 from certradar.domain.periods import DateRange
 from certradar.domain.records import StoreCounts
@@ -82,6 +83,34 @@ def test_omitted_status_keeps_the_stored_one(create_certification):
     assert create_certification(cert_number=NUMBER, agency_status=None).status is Status.CANCELLED
 
 
+def test_kc_row_that_omits_the_importer_keeps_the_stored_one(create_certification):
+    create_certification(cert_number=NUMBER, company_name="한빛상사", manufacturer="Nuri")
+
+    certification = create_certification(
+        cert_number=NUMBER, company_name="Nuri", manufacturer="Nuri"
+    )
+
+    assert certification.company_name == "한빛상사"
+
+
+def test_kc_company_without_an_importer_follows_the_manufacturer(create_certification):
+    create_certification(cert_number=NUMBER, company_name="Nuri", manufacturer="Nuri")
+
+    certification = create_certification(
+        cert_number=NUMBER, company_name="Garam", manufacturer="Garam"
+    )
+
+    assert certification.company_name == "Garam"
+
+
+def test_manufacturer_longer_than_an_index_entry_is_stored(create_certification):
+    manufacturer = Random(1).randbytes(2000).hex()
+
+    certification = create_certification(company_name="한빛상사", manufacturer=manufacturer)
+
+    assert certification.manufacturer == manufacturer
+
+
 def test_record_without_company_name_has_no_company_id(create_certification):
     assert create_certification(company_name=None).company_id is None
 
@@ -96,12 +125,12 @@ def test_file_row_does_not_overwrite_a_live_record(create_certification):
     assert (certification.model_name, certification.updated_at) == ("LIVE", NOW)
 
 
-def test_file_row_of_a_live_record_counts_as_skipped(commit_records):
+def test_file_row_of_a_live_record_is_not_counted(commit_records):
     commit_records([build_record(cert_number=NUMBER)])
 
     counts = commit_records([build_record(cert_number=NUMBER, origin=RecordOrigin.FILE)])
 
-    assert counts == StoreCounts(skipped=1)
+    assert counts == StoreCounts(inserted=0, updated=0)
 
 
 def test_file_row_does_not_reactivate_a_record(create_certification):

@@ -1,4 +1,3 @@
-import secrets
 from datetime import timedelta
 
 import pytest
@@ -6,7 +5,6 @@ from fastapi.testclient import TestClient
 
 from certradar.domain.periods import DateRange
 from dev.__main__ import create_dev_app
-from dev.databases import drop_database
 from dev.environment import open_environment
 from dev.samples.history import SAMPLE_SEED, generate_history
 from tests.builders import TODAY
@@ -19,13 +17,6 @@ NEW_RECORD = {
     "modelName": "NEW-1",
     "companyName": "(주)한빛전자",
 }
-
-
-@pytest.fixture
-def database_name():
-    database_name = f"certradar_test_{secrets.token_hex(4)}"
-    yield database_name
-    drop_database(database_name)
 
 
 @pytest.fixture
@@ -57,6 +48,16 @@ def test_later_start_keeps_the_data_and_adds_the_missing_days(database_name, clo
 
     all_days = DateRange(TODAY - timedelta(days=HISTORY_DAY_COUNT), TODAY + timedelta(days=9))
     assert record_count == len(generate_history(SAMPLE_SEED, all_days))
+
+
+def test_running_environment_collects_the_samples_of_a_new_day(database_name, clock):
+    with open_environment(database_name, clock, history_day_count=0) as environment:
+        clock.now += timedelta(days=1)
+
+        environment.collect_samples(DateRange(clock.now.date(), clock.now.date()))
+
+        home = TestClient(create_dev_app(environment)).get("/home").json()
+    assert home["todayCounts"]["total"] > 0
 
 
 def test_unreachable_postgresql_exits_with_one_line(monkeypatch, tmp_path, clock):

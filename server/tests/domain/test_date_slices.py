@@ -1,11 +1,7 @@
 from datetime import date
 
-from certradar.domain.date_slices import split_date_range
-from certradar.domain.periods import DateRange
-
-
-def build_january_range(first_day, last_day):
-    return DateRange(date(2027, 1, first_day), date(2027, 1, last_day))
+from certradar.domain.date_slices import list_uncovered_days, split_date_range
+from tests.builders import build_january_range
 
 
 def test_slices_cover_the_range_without_overlap():
@@ -20,3 +16,15 @@ def test_slices_leave_out_skipped_days():
     date_slices = split_date_range(build_january_range(1, 9), 7, skipped_ranges)
 
     assert date_slices == [build_january_range(1, 2), build_january_range(6, 9)]
+
+
+def test_overlapping_and_adjacent_ranges_leave_no_day_uncovered():
+    ranges = [build_january_range(7, 9), build_january_range(1, 6), build_january_range(2, 3)]
+
+    assert list_uncovered_days(build_january_range(2, 9), ranges) == []
+
+
+def test_day_between_two_ranges_is_uncovered():
+    ranges = [build_january_range(1, 4), build_january_range(6, 9)]
+
+    assert list_uncovered_days(build_january_range(2, 9), ranges) == [date(2027, 1, 5)]

@@ -3,27 +3,21 @@ from datetime import date
 import pytest
 
 from certradar.domain.details import needs_detail
-from certradar.domain.enums import RecordOrigin, Source
-from certradar.domain.records import SourceRecord
-
-
-def build_record(origin, cert_date=date(2027, 1, 8), **fields):
-    return SourceRecord(
-        source=Source.RRA, origin=origin, cert_number="R-R-abc-1", cert_date=cert_date, **fields
-    )
+from certradar.domain.enums import RecordOrigin
+from tests.builders import build_record
 
 
 def test_new_number_needs_a_detail():
-    assert needs_detail(build_record(RecordOrigin.LIST), None)
+    assert needs_detail(build_record(origin=RecordOrigin.LIST), None)
 
 
 def test_record_that_was_listed_through_its_detail_page_needs_no_second_request():
-    assert not needs_detail(build_record(RecordOrigin.DETAIL), None)
+    assert not needs_detail(build_record(origin=RecordOrigin.DETAIL), None)
 
 
 @pytest.mark.parametrize("stored_origin", [RecordOrigin.FILE, RecordOrigin.LIST])
 def test_record_stored_without_a_detail_needs_one(stored_origin):
-    assert needs_detail(build_record(RecordOrigin.LIST), build_record(stored_origin))
+    assert needs_detail(build_record(origin=RecordOrigin.LIST), build_record(origin=stored_origin))
 
 
 @pytest.mark.parametrize(
@@ -39,8 +33,8 @@ def test_record_stored_without_a_detail_needs_one(stored_origin):
     ],
 )
 def test_changed_value_needs_a_detail(field, listed_value, stored_value):
-    listed = build_record(RecordOrigin.LIST, **{field: listed_value})
-    stored = build_record(RecordOrigin.DETAIL, **{field: stored_value})
+    listed = build_record(origin=RecordOrigin.LIST, **{field: listed_value})
+    stored = build_record(origin=RecordOrigin.DETAIL, **{field: stored_value})
 
     assert needs_detail(listed, stored)
 
@@ -57,7 +51,7 @@ def test_changed_value_needs_a_detail(field, listed_value, stored_value):
     ],
 )
 def test_value_that_the_detail_cannot_improve_needs_no_request(field, listed_value, stored_value):
-    listed = build_record(RecordOrigin.LIST, **{field: listed_value})
-    stored = build_record(RecordOrigin.DETAIL, **{field: stored_value})
+    listed = build_record(origin=RecordOrigin.LIST, **{field: listed_value})
+    stored = build_record(origin=RecordOrigin.DETAIL, **{field: stored_value})
 
     assert not needs_detail(listed, stored)

@@ -43,6 +43,17 @@ def test_recheck_waits_for_a_successful_daily_run():
     assert get_due_recheck(Source.RRA, parse_kst("2027-01-08 05:01"), past_runs, []) is None
 
 
+def test_successful_hourly_run_starts_the_rechecks_when_the_daily_run_fails():
+    past_runs = [
+        build_past_run("2027-01-08 05:00", state=RunState.FAILED),
+        build_past_run("2027-01-08 09:00", kind=RunKind.HOURLY),
+    ]
+
+    plan = get_due_recheck(Source.RRA, parse_kst("2027-01-08 09:01"), past_runs, [])
+
+    assert plan.date_range == LAST_120_DAYS
+
+
 def test_recheck_is_not_repeated_before_the_next_daily_run():
     past_runs = [
         build_past_run("2027-01-08 05:00"),

@@ -2,11 +2,8 @@ from datetime import date
 
 from certradar.domain.enums import TrendInterval
 from certradar.domain.periods import DateRange
-from certradar.domain.trends import is_range_covered, list_growing_categories, list_trend_buckets
-
-
-def build_january_range(first_day, last_day):
-    return DateRange(date(2027, 1, first_day), date(2027, 1, last_day))
+from certradar.domain.trends import list_growing_categories, list_trend_buckets
+from tests.builders import build_january_range
 
 
 def test_weeks_count_back_from_the_last_day():
@@ -38,15 +35,3 @@ def test_category_without_previous_records_has_no_percentage():
     (growth,) = list_growing_categories({"toy": 5}, {"phone": 1})
 
     assert growth.change_percent is None
-
-
-def test_overlapping_and_adjacent_ranges_cover_a_range():
-    ranges = [build_january_range(7, 9), build_january_range(1, 6), build_january_range(2, 3)]
-
-    assert is_range_covered(build_january_range(2, 9), ranges)
-
-
-def test_one_missing_day_leaves_a_range_uncovered():
-    ranges = [build_january_range(1, 4), build_january_range(6, 9)]
-
-    assert not is_range_covered(build_january_range(2, 9), ranges)

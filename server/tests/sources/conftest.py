@@ -9,14 +9,7 @@ from certradar.domain.enums import Source
 from certradar.sources.files.reader import open_import_file
 from certradar.sources.kc.client import KcClient
 from certradar.sources.rra.client import RraClient
-from dev.stand_in import AgencyStandIn
 from tests.builders import TODAY
-
-
-@pytest.fixture
-def stand_in():
-    with AgencyStandIn() as stand_in:
-        yield stand_in
 
 
 @pytest.fixture

@@ -5,7 +5,9 @@ from datetime import timedelta
 import pytest
 
 from certradar.collector.settings import MailSettings
-from certradar.domain.enums import RunKind, RunState, Source
+from certradar.database.statistics import load_stat_counts
+from certradar.domain.enums import RunKind, RunState, Source, StatScope
+from certradar.domain.stat_periods import StatPeriod
 from certradar.worker.app import create_celery_app
 from certradar.worker.tasks import TaskContext, register_tasks
 from dev.stand_in import Fault
@@ -71,14 +73,14 @@ def test_ticks_send_a_pending_alert(run_all_ticks, create_sync_run, list_runs):
     assert list_runs()[0].alerted_at == NOW
 
 
-def test_record_leaves_the_month_when_the_kst_date_changes_with_no_write(
-    run_all_ticks, create_certification, clock, client
+def test_ticks_move_the_statistics_periods_when_the_kst_date_changes(
+    run_all_ticks, create_certification, clock, session_factory
 ):
-    create_certification(cert_date=TODAY - timedelta(days=29))
-    create_certification(cert_date=TODAY - timedelta(days=28))
+    create_certification(cert_date=TODAY - timedelta(days=29), country_name="중국")
+    create_certification(cert_date=TODAY - timedelta(days=28), country_name="한국")
     clock.now = NOW.replace(hour=0, minute=0) + timedelta(days=1)
 
     run_all_ticks()
 
-    [share] = client.get("/stats", params={"period": "1m"}).json()["categories"]
-    assert share["count"] == 1
+    with session_factory() as session:
+        assert load_stat_counts(session, StatScope.COUNTRY, None, StatPeriod.ONE_MONTH) == {"KR": 1}

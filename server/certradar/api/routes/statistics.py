@@ -8,18 +8,18 @@ from sqlalchemy.orm import Session
 
 from certradar.api.context import Context
 from certradar.api.schemas.statistics import RankedCompany, Statistics, TrendBucket
-from certradar.database.aggregates import refresh_stale_statistics
+from certradar.database.aggregates import try_refresh_statistics
 from certradar.database.coverage import list_read_ranges
 from certradar.database.daily_counts import count_records, get_first_cert_date
 from certradar.database.statistics import list_top_companies, load_stat_counts
+from certradar.domain.date_slices import list_uncovered_days
 from certradar.domain.enums import Source, StatScope
-from certradar.domain.periods import DateRange, get_kst_date, get_previous_range
+from certradar.domain.periods import DateRange, get_previous_range
 from certradar.domain.shares import build_slices
 from certradar.domain.stat_periods import PREVIOUS_PERIODS, StatPeriod, get_sliding_ranges
 from certradar.domain.trends import (
     TREND_INTERVALS,
     calculate_change_percent,
-    is_range_covered,
     list_growing_categories,
     list_trend_buckets,
 )
@@ -33,19 +33,18 @@ router = APIRouter(tags=["statistics"])
 def get_statistics(
     context: Context, source: Source | None = None, period: Literal["all", "1m", "3m"] = "all"
 ) -> Statistics:
-    now = context.clock()
     with context.session_factory() as session:
         # Writes only on the first request of a KST day, and only if the worker has not done so.
-        refresh_stale_statistics(session, now)
+        end_date = try_refresh_statistics(session, context.clock())
         session.commit()
-        return _build_statistics(session, source, StatPeriod(period), get_kst_date(now))
+        return _build_statistics(session, source, StatPeriod(period), end_date)
 
 
 def _build_statistics(
-    session: Session, source: Source | None, period: StatPeriod, today: date
+    session: Session, source: Source | None, period: StatPeriod, end_date: date
 ) -> Statistics:
     sources = [source] if source else list(Source)
-    date_range = _get_date_range(session, sources, period, today)
+    date_range = _get_date_range(session, sources, period, end_date)
     counts = load_stat_counts(session, StatScope.CATEGORY, source, period)
     previous_counts = {}
     if period in PREVIOUS_PERIODS and _is_comparable(session, sources, date_range):
@@ -72,20 +71,20 @@ def _build_statistics(
 
 
 def _get_date_range(
-    session: Session, sources: list[Source], period: StatPeriod, today: date
+    session: Session, sources: list[Source], period: StatPeriod, end_date: date
 ) -> DateRange:
     if period is not StatPeriod.ALL:
-        return get_sliding_ranges(today)[period]
+        return get_sliding_ranges(end_date)[period]
     return DateRange(
-        min(get_first_cert_date(session, source) or today for source in sources), today
+        min(get_first_cert_date(session, source) or end_date for source in sources), end_date
     )
 
 
 def _is_comparable(session: Session, sources: list[Source], date_range: DateRange) -> bool:
     """Tell whether the collector has read every finished day of this period and the previous."""
     days = DateRange(get_previous_range(date_range).start, date_range.end - timedelta(days=1))
-    return all(
-        is_range_covered(days, list_read_ranges(session, source, days)) for source in sources
+    return not any(
+        list_uncovered_days(days, list_read_ranges(session, source, days)) for source in sources
     )
 
 

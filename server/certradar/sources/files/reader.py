@@ -19,7 +19,6 @@ from certradar.sources.rows import RawRow, build_record
 class _ImportFile:
     path: Path
     source: Source
-    format_name: str
     row_count: int
     dates_by_text: Mapping[str, date]
     today: date
@@ -70,7 +69,6 @@ def open_import_file(path: Path, today: date) -> RecordFile | RecallFile:
     return file_type(
         path=path,
         source=file_format.source,
-        format_name=file_format.name,
         row_count=row_count,
         dates_by_text=resolve_dates(locations_by_date_text, today),
         today=today,

@@ -1,13 +1,14 @@
 """Client for SafetyKorea's open API."""
 
 from collections.abc import Mapping
-from datetime import date, timedelta
+from datetime import date
 
 import httpx
 
 from certradar.domain.enums import Source
 from certradar.domain.periods import Clock, DateRange, get_kst_date
 from certradar.domain.records import SourceRecall, SourceRecord
+from certradar.sources.details import merge_detail
 from certradar.sources.errors import SourceRefusedError
 from certradar.sources.kc.envelope import BAD_KEY_CAUSE
 from certradar.sources.kc.parsers import (
@@ -16,8 +17,7 @@ from certradar.sources.kc.parsers import (
     parse_certification_list,
     parse_recall_list,
 )
-from certradar.sources.replies import merge_detail
-from certradar.sources.results import FetchResult, RejectedRow
+from certradar.sources.results import FetchResult, RejectedRow, concatenate_results
 from certradar.sources.transport import AgencyTransport
 
 KC_BASE_URL = "https://www.safetykorea.kr"
@@ -68,19 +68,15 @@ class KcClient:
         return parse_recall_list(body, self._get_today())
 
     def _list_days(self, date_key: DateKey, date_range: DateRange) -> FetchResult[SourceRecord]:
-        result: FetchResult[SourceRecord] = FetchResult([], [])
-        for day_offset in range(date_range.day_count):
-            day = date_range.start + timedelta(days=day_offset)
-            parameters = {"conditionKey": date_key.value, "conditionValue": f"{day:%Y%m%d}"}
-            body = self._fetch_body("cert/certificationList.json", parameters)
-            day_result = parse_certification_list(body, date_key, day, self._get_today())
-            result.records.extend(day_result.records)
-            result.rejected_rows.extend(day_result.rejected_rows)
-        return result
+        days = date_range.list_days()
+        return concatenate_results([self._list_day(date_key, day) for day in days])
+
+    def _list_day(self, date_key: DateKey, day: date) -> FetchResult[SourceRecord]:
+        parameters = {"conditionKey": date_key.value, "conditionValue": f"{day:%Y%m%d}"}
+        body = self._fetch_body("cert/certificationList.json", parameters)
+        return parse_certification_list(body, date_key, day, self._get_today())
 
     def _fetch_body(self, path: str, parameters: Mapping[str, str]) -> bytes:
-        if not self._api_key:
-            raise SourceRefusedError("KC_API_KEY is not set")
         # httpx would refuse such a header too, in an error that quotes the key.
         if not (self._api_key.isascii() and self._api_key.isprintable()):
             raise SourceRefusedError("KC_API_KEY contains a character that is not printable ASCII")

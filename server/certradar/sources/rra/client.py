@@ -2,21 +2,24 @@
 
 from dataclasses import replace
 from datetime import date
+from functools import partial
 
 import httpx
 
 from certradar.domain.enums import Source
 from certradar.domain.periods import Clock, DateRange, get_kst_date
 from certradar.domain.records import SourceRecord
+from certradar.sources.details import DetailCircuitBreaker, merge_detail
 from certradar.sources.errors import SourceFormatError
-from certradar.sources.replies import build_fetch_result, merge_detail, reject_rows_outside_range
-from certradar.sources.results import FetchResult, RejectedRow
+from certradar.sources.replies import build_fetch_result, reject_rows_outside_range
+from certradar.sources.results import FetchResult, RejectedRow, concatenate_results
 from certradar.sources.rows import RawRow
 from certradar.sources.rra.csv_list import parse_csv_list
 from certradar.sources.rra.pages import ListPage, parse_detail_page, parse_list_page
 from certradar.sources.transport import AgencyTransport
 
 RRA_BASE_URL = "https://www.rra.go.kr"
+RRA_REQUEST_INTERVAL_SECONDS = 1.0
 
 # The site returns zero rows and no error when `category` is left out, so all fields are sent.
 _UNUSED_SEARCH_FIELDS = ("category", "firm", "equip", "model_no", "app_no", "maker", "nation")
@@ -32,7 +35,7 @@ class RraClient:
         *,
         clock: Clock,
         base_url: str = RRA_BASE_URL,
-        request_interval_seconds: float = 1.0,
+        request_interval_seconds: float = RRA_REQUEST_INTERVAL_SECONDS,
         list_timeout_seconds: float = 90,
         detail_timeout_seconds: float = 30,
     ) -> None:
@@ -50,7 +53,7 @@ class RraClient:
         )
 
     def list_certified(self, date_range: DateRange) -> FetchResult[SourceRecord]:
-        """Read the CSV list, and the whole HTML list too when their row counts differ."""
+        """Read the CSV list, and also the HTML list of each day on which their counts differ."""
         body = self._transport.fetch_body(
             "POST", "csv_down.do", _build_search_fields(date_range), self._list_timeout_seconds
         )
@@ -58,14 +61,11 @@ class RraClient:
         first_page = self._fetch_list_page(date_range, page_number=1)
         if csv_result.row_count == first_page.total_count:
             return csv_result
-        rows = self._fetch_all_list_rows(date_range, first_page)
-        result = build_fetch_result(map(self._fetch_linked_detail, rows), "RRA HTML list")
-        # Either list may be the incomplete one.
-        html_numbers = {record.cert_number for record in result.records}
-        result.records.extend(
-            record for record in csv_result.records if record.cert_number not in html_numbers
-        )
-        return result
+        if date_range.day_count == 1:
+            return self._read_html_list(date_range, first_page, csv_result.records)
+        # The HTML route costs a request per record, so the days are compared one by one first.
+        days = date_range.list_days()
+        return concatenate_results([self.list_certified(DateRange(day, day)) for day in days])
 
     def list_registered(self, date_range: DateRange) -> FetchResult[SourceRecord]:
         """RRA publishes no registration date, so this lists by certification date."""
@@ -74,6 +74,27 @@ class RraClient:
     def fetch_detail(self, listed_record: SourceRecord) -> SourceRecord | RejectedRow:
         detail = self._fetch_detail_page("A_b_popup_keyno.do", "key_no", listed_record.cert_number)
         return merge_detail(listed_record, detail)
+
+    def _read_html_list(
+        self, date_range: DateRange, first_page: ListPage, csv_records: list[SourceRecord]
+    ) -> FetchResult[SourceRecord]:
+        circuit_breaker = DetailCircuitBreaker()
+        details = [
+            circuit_breaker.send_request(row.location, partial(self._fetch_linked_detail, row))
+            for row in self._fetch_all_list_rows(date_range, first_page)
+        ]
+        result = build_fetch_result(details, "RRA HTML list")
+        # Either list may be incomplete: pages overlap when the order changes between requests.
+        html_numbers = {record.cert_number for record in result.records}
+        result.records.extend(
+            record for record in csv_records if record.cert_number not in html_numbers
+        )
+        if result.row_count < first_page.total_count:
+            raise SourceFormatError(
+                f"RRA lists for {date_range.start} are truncated: "
+                f"CSV and HTML together hold {result.row_count} of {first_page.total_count} rows"
+            )
+        return result
 
     def _fetch_list_page(self, date_range: DateRange, page_number: int) -> ListPage:
         parameters = _build_search_fields(date_range) | {"cpage": str(page_number)}
@@ -92,10 +113,7 @@ class RraClient:
             page_number += 1
             page = self._fetch_list_page(date_range, page_number)
             if all(row.location in rows_by_location for row in page.rows):
-                raise SourceFormatError(
-                    f"RRA HTML list is truncated: page {page_number} adds no row "
-                    f"after {len(rows_by_location)} of {first_page.total_count}"
-                )
+                break
             rows_by_location |= {row.location: row for row in page.rows}
         return list(rows_by_location.values())
 

@@ -5,7 +5,7 @@ from datetime import date
 
 from certradar.domain.enums import RecordOrigin, Source
 from certradar.domain.periods import DateRange
-from certradar.domain.records import SourceRecord
+from certradar.domain.records import TRUNCATION_MARK, SourceRecord
 from certradar.sources.errors import SourceFormatError
 from certradar.sources.replies import build_fetch_result, reject_rows_outside_range
 from certradar.sources.results import FetchResult, RejectedRow
@@ -17,7 +17,6 @@ _HEADER = "번호,상호,기자재명칭,모델명,제조국가,인증 연월일
 _TEXT_FIELD_NAMES = ("company_name", "product_name", "model_name", "country_name")
 _CELL_COUNT = 8
 _ROW_END = re.compile(r"\d{4}-\d\d-\d\d *,[^,]*,[^,]+$")
-_CUT_TEXT_SUFFIX = "..."
 
 
 def parse_csv_list(body: bytes, date_range: DateRange, today: date) -> FetchResult[SourceRecord]:
@@ -58,6 +57,6 @@ def _build_row(location: str, cells: list[str]) -> RawRow:
     if len(text_cells) == len(_TEXT_FIELD_NAMES):
         values.update(zip(_TEXT_FIELD_NAMES, text_cells, strict=True))
         # A cut product name is still searchable, but a cut company name would be a new company.
-        if values["company_name"].endswith(_CUT_TEXT_SUFFIX):
+        if values["company_name"].endswith(TRUNCATION_MARK):
             del values["company_name"]
     return RawRow(location, values)

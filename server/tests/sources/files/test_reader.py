@@ -17,20 +17,18 @@ ROW = "XU109001-20011D,적합,2020-07-21,,전지,HB509,전지,똠방전자,중�
 
 
 @pytest.mark.parametrize(
-    ("file_name", "expected_type", "expected_source", "expected_format_name"),
+    ("file_name", "expected_type", "expected_source"),
     [
-        ("kc_certification_file.csv", RecordFile, Source.KC, "KC certification CSV"),
-        ("kc_recall_file.csv", RecallFile, Source.KC, "KC recall CSV"),
-        ("rra_export.html", RecordFile, Source.RRA, "RRA Excel export"),
+        ("kc_certification_file.csv", RecordFile, Source.KC),
+        ("kc_recall_file.csv", RecallFile, Source.KC),
+        ("rra_export.html", RecordFile, Source.RRA),
     ],
 )
-def test_file_is_recognized_by_its_header(
-    open_file, file_name, expected_type, expected_source, expected_format_name
-):
+def test_file_is_recognized_by_its_header(open_file, file_name, expected_type, expected_source):
     file = open_file(read_saved_bytes(file_name, "cp949"))
 
     assert isinstance(file, expected_type)
-    assert (file.source, file.format_name) == (expected_source, expected_format_name)
+    assert file.source is expected_source
 
 
 def test_file_can_be_iterated_twice(open_file):

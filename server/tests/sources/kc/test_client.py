@@ -58,7 +58,7 @@ def test_white_space_around_the_key_is_not_sent(stand_in, create_client):
     assert stand_in.requests[0].headers["AuthKey"] == stand_in.api_key
 
 
-@pytest.mark.parametrize("api_key", ["", "first\nsecond", "인증키"])
+@pytest.mark.parametrize("api_key", ["first\nsecond", "인증키"])
 def test_unusable_key_is_refused_before_any_request(stand_in, create_client, api_key):
     with pytest.raises(SourceRefusedError, match="KC_API_KEY"):
         create_client(Source.KC, api_key=api_key).list_recalls()

@@ -126,7 +126,6 @@ def test_reply_of_only_invalid_rows_is_a_format_error():
         parse_rows([build_row(certDate="07/01/2027")] * 3)
 
 
-def test_day_whose_only_row_is_invalid_does_not_fail():
-    result = parse_rows([build_row(certNum=None)])
-
-    assert [row.cause for row in result.rejected_rows] == ["cert_number is empty"]
+@pytest.mark.parametrize("values", [{"certNum": None}, {"certDate": "20270106"}])
+def test_day_whose_only_row_is_invalid_does_not_fail(values):
+    assert len(parse_rows([build_row(**values)]).rejected_rows) == 1

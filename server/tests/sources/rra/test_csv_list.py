@@ -37,7 +37,10 @@ def test_other_wording_of_the_header_is_accepted():
         ("<html>점검 중입니다</html>", "HTML error page"),
         (f"{HEADER}1,한빛상사,선풍기,F-1,중국,2027-0", "truncated: it ends inside a row"),
         (f"{HEADER}1,A, Inc.,Fan,F-1,F-2,중국,2027-0", "truncated: it ends inside a row"),
-        (f"{HEADER}1,한빛상사,선풍기,F-1,중국,2019-05-02,등록,R-1\n", "ignored the date filter"),
+        (
+            HEADER + "1,한빛상사,선풍기,F-1,중국,2019-05-02,등록,R-1\n" * 3,
+            "ignored the date filter",
+        ),
     ],
 )
 def test_unexpected_reply_is_a_format_error(text, expected_message):
