@@ -29,7 +29,6 @@ async function searchCompanies(page, text) {
   await page.goto('/companies');
   await page.getByTestId('company-row').first().waitFor();
   await page.getByRole('searchbox').fill(text);
-  await page.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === text);
 }
 
 defineScene(
@@ -139,9 +138,19 @@ defineScene('companies', async ({ page }) => {
   await page.getByTestId('company-row').first().waitFor();
 });
 
-defineScene('companies-search', ({ page }) => searchCompanies(page, '전자'));
+defineScene('companies-search', async ({ page }) => {
+  await searchCompanies(page, '전자');
+  await page
+    .getByTestId('company-row')
+    .filter({ hasNotText: '전자' })
+    .first()
+    .waitFor({ state: 'detached' });
+});
 
-defineScene('companies-no-match', ({ page }) => searchCompanies(page, 'zzqqxx'));
+defineScene('companies-no-match', async ({ page, messages }) => {
+  await searchCompanies(page, 'zzqqxx');
+  await getText(page, messages.company.list.noMatch.title).waitFor();
+});
 
 defineScene('companies-empty', async ({ page, messages }) => {
   await editApiReply(page, '/companies', () => ({ items: [], nextCursor: null }));
