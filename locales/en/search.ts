@@ -5,7 +5,7 @@ import type { Messages } from '@/locales/ko';
 import { formatQuantity } from './plural';
 
 export const searchMessages: Messages['search'] = {
-  placeholder: 'Product, model, company, number',
+  placeholder: 'Model, company or number',
   shortPlaceholder: 'Model or number',
   queryTooShort: 'Type at least two characters',
   allRecords: 'All records',
