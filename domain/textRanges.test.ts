@@ -40,6 +40,12 @@ describe('elideLeadingText', () => {
     expect(markHighlights(elideLeadingText(segments))).toBe('…(블루투스 [이어폰])');
   });
 
+  it("counts the width of the line's label", () => {
+    const segments = splitByTerm('Guangdong Shunde City Nova', 'Nova');
+
+    expect(markHighlights(elideLeadingText(segments, 'Manufacturer'))).toBe('… City [Nova]');
+  });
+
   it('keeps Latin text whose highlight fits on the line', () => {
     const segments = splitByTerm('Wireless Bluetooth Speaker', 'Speaker');
 

@@ -27,12 +27,15 @@ function countColumns(text: string): number {
   return text.replace(/[^ -~]/gu, '..').length;
 }
 
-/** Shortens the text before the first highlight when one line would end before that highlight does. */
-export function elideLeadingText(segments: TextSegment[]): TextSegment[] {
+/**
+ * Shortens the text before the first highlight when the line would end before that highlight does.
+ * `label` precedes the segments on the line.
+ */
+export function elideLeadingText(segments: TextSegment[], label = ''): TextSegment[] {
   const [prefix, highlight] = segments;
   if (!prefix || prefix.isHighlighted || !highlight) return segments;
   const context = [...prefix.text].slice(-CONTEXT_LENGTH).join('');
-  const isVisible = countColumns(prefix.text + highlight.text) <= VISIBLE_COLUMN_COUNT;
+  const isVisible = countColumns(label + prefix.text + highlight.text) <= VISIBLE_COLUMN_COUNT;
   if (isVisible || context === prefix.text) return segments;
   return [{ ...prefix, text: `…${context}` }, ...segments.slice(1)];
 }

@@ -97,16 +97,7 @@ export function RecordRow({
           />
         )}
         {matchedField && (
-          <Text variant="small" numberOfLines={1}>
-            {matchedField.label}{' '}
-            <HighlightedText
-              variant="small"
-              color="textBody"
-              numberOfLines={1}
-              text={matchedField.text}
-              ranges={matchedField.ranges}
-            />
-          </Text>
+          <HighlightedText variant="small" color="textBody" numberOfLines={1} {...matchedField} />
         )}
         <RecordCompanyLine record={record} ranges={highlights?.companyName} />
         {footer}

@@ -4,13 +4,22 @@ import { elideLeadingText, splitByRanges, type TextRange } from '@/domain/textRa
 
 import { Text, type TextProps } from './Text';
 
-type Props = Omit<TextProps, 'children'> & { text: string; ranges?: readonly TextRange[] };
+type Props = Omit<TextProps, 'children'> & {
+  text: string;
+  ranges?: readonly TextRange[];
+  /** Names the field, before `text` on the same line. */
+  label?: string;
+};
 
-export function HighlightedText({ text, ranges = [], ...textProps }: Props): ReactElement {
+export function HighlightedText({ text, ranges = [], label, ...textProps }: Props): ReactElement {
   const segments = splitByRanges(text, ranges);
-  const visibleSegments = textProps.numberOfLines === 1 ? elideLeadingText(segments) : segments;
+  const visibleSegments =
+    textProps.numberOfLines === 1 ? elideLeadingText(segments, label) : segments;
   return (
     <Text {...textProps}>
+      {label !== undefined && (
+        <Text variant={textProps.variant} color="textSecondary">{`${label} `}</Text>
+      )}
       {visibleSegments.map((segment, index) =>
         segment.isHighlighted ? (
           <Text
