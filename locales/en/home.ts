@@ -23,7 +23,7 @@ export const homeMessages: Messages['home'] = {
     records: 'Total records',
     companies: 'Total companies',
     noneOnWeekend: 'Almost nothing is registered on weekends.',
-    noneYetToday: 'No records yet today. We check hourly in the daytime.',
+    noneYetToday: 'No records yet today.',
   },
 
   news: {

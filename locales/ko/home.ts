@@ -20,7 +20,7 @@ export const homeMessages = {
     records: '전체 인증',
     companies: '전체 업체',
     noneOnWeekend: '주말에는 새로 등록되는 인증이 거의 없어요.',
-    noneYetToday: '오늘은 아직 새 인증이 없어요. 낮에는 매시간 확인해요.',
+    noneYetToday: '오늘은 아직 새 인증이 없어요.',
   },
 
   news: {
