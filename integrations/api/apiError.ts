@@ -1,4 +1,4 @@
-import { AxiosError, HttpStatusCode, isAxiosError } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 
 export type ApiErrorKind = 'offline' | 'timeout' | 'server' | 'notFound';
 
@@ -16,16 +16,16 @@ export function getApiErrorKind(error: unknown): ApiErrorKind {
   return error instanceof ApiError ? error.kind : 'server';
 }
 
-/** Classifies a failed request. A reply that fails validation counts as a server error. */
-export function classifyRequestError(error: unknown): ApiErrorKind {
+/**
+ * Classifies a request that failed before its timeout. A reply that fails validation is a server
+ * error, and so is a 404 from a path without an id, which always exists.
+ */
+export function classifyRequestError(error: unknown, hasPathId: boolean): ApiErrorKind {
   if (!isAxiosError(error)) {
     return 'server';
-  }
-  if (error.code === AxiosError.ETIMEDOUT) {
-    return 'timeout';
   }
   if (!error.response) {
     return 'offline';
   }
-  return error.response.status === HttpStatusCode.NotFound ? 'notFound' : 'server';
+  return hasPathId && error.response.status === HttpStatusCode.NotFound ? 'notFound' : 'server';
 }

@@ -9,16 +9,18 @@ import { buildSearchCount, buildSearchPage } from '@/test/builders/search';
 import { buildStats } from '@/test/builders/stats';
 
 import { createAxiosApiClient } from './axiosApiClient';
+import { getServerTime } from './serverClock';
 
 let server;
 
-/** Starts a loopback server. `createReply` returns `{ status, body }`, or nothing to stall. */
+/** Starts a loopback server. `createReply` returns `{ status, headers, body }`, or nothing to stall. */
 async function startServer(createReply) {
   const requests = [];
   server = createServer(async (request, response) => {
     requests.push({ url: request.url, headers: request.headers, body: await text(request) });
     const reply = createReply(request.url);
-    if (reply) response.writeHead(reply.status ?? 200).end(JSON.stringify(reply.body));
+    if (reply)
+      response.writeHead(reply.status ?? 200, reply.headers).end(JSON.stringify(reply.body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return { baseUrl: `http://127.0.0.1:${server.address().port}`, requests };
@@ -51,6 +53,15 @@ describe('requests', () => {
     const reply = await createAxiosApiClient(baseUrl)[methodName](input);
 
     expect(reply).toEqual(body);
+  });
+
+  it("takes the server's time from the Date header", async () => {
+    const headers = { Date: 'Mon, 01 Jan 2001 07:00:00 GMT' };
+    const { baseUrl } = await startServer(() => ({ headers, body: buildHome() }));
+
+    await createAxiosApiClient(baseUrl).getHome();
+
+    expect(getServerTime().toISOString()).toMatch(/^2001-01-01T07/);
   });
 
   it('repeats the name of a list parameter', async () => {
@@ -123,16 +134,24 @@ describe('lookup by ids', () => {
 });
 
 describe('errors', () => {
-  it.each([
-    [404, 'notFound'],
-    [422, 'server'],
-    [500, 'server'],
-    [503, 'server'],
-  ])('maps status %i to %s', async (status, kind) => {
+  it.each([404, 422, 500, 503])('maps status %i of a search to server', async (status) => {
     const { baseUrl } = await startServer(() => ({ status }));
 
-    await expect(createAxiosApiClient(baseUrl).getHome()).rejects.toMatchObject({ kind });
+    const request = createAxiosApiClient(baseUrl).searchCertifications({ q: 'HU07123-17001A' });
+
+    await expect(request).rejects.toMatchObject({ kind: 'server' });
   });
+
+  it.each(['getCertification', 'getCompany'])(
+    'maps status 404 of %s to notFound',
+    async (methodName) => {
+      const { baseUrl } = await startServer(() => ({ status: 404 }));
+
+      const request = createAxiosApiClient(baseUrl)[methodName]('unknown-id');
+
+      await expect(request).rejects.toMatchObject({ kind: 'notFound' });
+    },
+  );
 
   it('maps a reply that fails validation to server', async () => {
     const { baseUrl } = await startServer(() => ({ body: buildHome({ date: 'today' }) }));
@@ -146,6 +165,23 @@ describe('errors', () => {
     await expect(createAxiosApiClient(baseUrl, 50).getHome()).rejects.toMatchObject({
       kind: 'timeout',
     });
+  });
+
+  it("times out a request that also has the caller's signal", async () => {
+    const { baseUrl } = await startServer(() => undefined);
+
+    const request = createAxiosApiClient(baseUrl, 50).getHome(new AbortController().signal);
+
+    await expect(request).rejects.toMatchObject({ kind: 'timeout' });
+  });
+
+  it("ends a request before its timeout when the caller's signal aborts", async () => {
+    const controller = new AbortController();
+    const { baseUrl } = await startServer(() => controller.abort());
+
+    const request = createAxiosApiClient(baseUrl).getHome(controller.signal);
+
+    await expect(request).rejects.not.toMatchObject({ kind: 'timeout' });
   });
 
   it('maps a dropped connection to offline', async () => {
