@@ -12,9 +12,10 @@ const cachedHomeSchema = z.object({
 
 export type CachedHome = z.infer<typeof cachedHomeSchema>;
 
-export const useCachedHomeStore = createPersistedStore('cached-home', {
-  cachedHome: cachedHomeSchema.nullable().catch(null),
-});
+export const useCachedHomeStore = createPersistedStore(
+  'cached-home',
+  z.object({ cachedHome: cachedHomeSchema.nullable().catch(null) }),
+);
 
 export function cacheHome(cachedHome: CachedHome): void {
   if (cachedHome !== useCachedHomeStore.getState().cachedHome) {

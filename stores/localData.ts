@@ -29,7 +29,10 @@ export async function clearLocalData(): Promise<void> {
   // An Undo action holds a copy of the deleted item.
   dismissToast();
   searchTabActions.resetSearch();
+  // Memory is cleared first: a reply that arrives in the meantime would write it back.
+  await Promise.all(PERSISTED_STORES.map((store) => store.resetState()));
   await clearDeviceStorage();
+  // A store whose key could not be read accepts writes again once it has read the empty key.
   await loadLocalData();
   await deleteExportedFiles();
 }

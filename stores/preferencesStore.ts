@@ -8,12 +8,15 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 type Appearance = (typeof APPEARANCES)[number];
 
-export const usePreferencesStore = createPersistedStore('preferences', {
-  /** `null` follows the device's language. */
-  language: z.enum(LANGUAGES).nullable().catch(null),
-  appearance: z.enum(APPEARANCES).catch('system'),
-  isMajorBrandsOnly: z.boolean().catch(false),
-});
+export const usePreferencesStore = createPersistedStore(
+  'preferences',
+  z.object({
+    /** `null` follows the device's language. */
+    language: z.enum(LANGUAGES).nullable().catch(null),
+    appearance: z.enum(APPEARANCES).catch('system'),
+    isMajorBrandsOnly: z.boolean().catch(false),
+  }),
+);
 
 export function setLanguage(language: Language): void {
   usePreferencesStore.setState({ language });

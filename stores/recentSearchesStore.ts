@@ -9,7 +9,7 @@ import {
   searchSchema,
 } from '@/domain/search/search';
 
-import { createListSchema, createPersistedStore } from './persistence/createPersistedStore';
+import { createPersistedList } from './persistence/createPersistedList';
 
 const MAX_RECENT_SEARCHES = 10;
 
@@ -17,34 +17,38 @@ const recentSearchSchema = searchSchema.extend({ usedAt: z.iso.datetime() });
 
 type RecentSearch = z.infer<typeof recentSearchSchema>;
 
-/** The most recently used search is first. */
-export const useRecentSearchesStore = createPersistedStore('recent-searches', {
-  searches: createListSchema(recentSearchSchema),
+const persistedList = createPersistedList({
+  name: 'recent-searches',
+  field: 'searches',
+  entrySchema: recentSearchSchema,
+  getId: getSearchId,
+  maxCount: MAX_RECENT_SEARCHES,
 });
 
-function getSearches(): RecentSearch[] {
-  return useRecentSearchesStore.getState().searches;
-}
+/** The most recently used search is first. */
+export const useRecentSearchesStore = persistedList.store;
 
+/** Unlike a saved list, this one evicts its oldest entry when it is full. */
 function setSearches(searches: RecentSearch[]): void {
-  useRecentSearchesStore.setState({
-    searches: uniqBy(searches, getSearchId).slice(0, MAX_RECENT_SEARCHES),
-  });
+  persistedList.setEntries(uniqBy(searches, getSearchId).slice(0, MAX_RECENT_SEARCHES));
 }
 
 /** A listing without a query is not recorded. */
 export function addRecentSearch({ query, filters }: Search): void {
   if (!isRunnableQuery(query)) return;
-  setSearches([{ query, filters, usedAt: new Date().toISOString() }, ...getSearches()]);
+  setSearches([
+    { query, filters, usedAt: new Date().toISOString() },
+    ...persistedList.getEntries(),
+  ]);
 }
 
 export function removeRecentSearch(search: Search): void {
-  setSearches(excludeSearch(getSearches(), search));
+  setSearches(excludeSearch(persistedList.getEntries(), search));
 }
 
 /** Returns a function that restores the searches. */
 export function clearRecentSearches(): () => void {
-  const clearedSearches = getSearches();
+  const clearedSearches = persistedList.getEntries();
   setSearches([]);
-  return () => setSearches([...getSearches(), ...clearedSearches]);
+  return () => setSearches([...persistedList.getEntries(), ...clearedSearches]);
 }

@@ -6,15 +6,21 @@ import {
   savedCompanySchema,
   type SavedCompany,
 } from '@/domain/saved/savedCompany';
-import { insertEntry, updateEntries } from '@/domain/saved/savedList';
 import type { CompanyItem } from '@/integrations/api/generated';
+import { getServerTime } from '@/integrations/api/serverClock';
 
-import { createListSchema, createPersistedStore } from './persistence/createPersistedStore';
+import { createPersistedList } from './persistence/createPersistedList';
+
+const persistedList = createPersistedList({
+  name: 'saved-companies',
+  field: 'companies',
+  entrySchema: savedCompanySchema,
+  getId: (saved) => saved.companyId,
+  maxCount: MAX_SAVED_COMPANIES,
+});
 
 /** The most recently saved company is first. */
-export const useSavedCompaniesStore = createPersistedStore('saved-companies', {
-  companies: createListSchema(savedCompanySchema),
-});
+export const useSavedCompaniesStore = persistedList.store;
 
 export function useSavedCompany(companyId: string): SavedCompany | undefined {
   return useSavedCompaniesStore((state) =>
@@ -23,46 +29,21 @@ export function useSavedCompany(companyId: string): SavedCompany | undefined {
 }
 
 /** Returns false when the list is full. */
-function insertCompany(company: SavedCompany, index: number): boolean {
-  const { companies } = useSavedCompaniesStore.getState();
-  if (companies.some((saved) => saved.companyId === company.companyId)) return true;
-  if (companies.length >= MAX_SAVED_COMPANIES) return false;
-  useSavedCompaniesStore.setState({ companies: insertEntry(companies, company, index) });
-  return true;
-}
-
-function updateCompanies(
-  items: CompanyItem[],
-  update: (saved: SavedCompany, item: CompanyItem) => SavedCompany,
-): void {
-  const { companies } = useSavedCompaniesStore.getState();
-  const updatedCompanies = updateEntries(companies, (saved) => {
-    const item = items.find(({ id }) => id === saved.companyId);
-    return item ? update(saved, item) : saved;
-  });
-  if (updatedCompanies !== companies)
-    useSavedCompaniesStore.setState({ companies: updatedCompanies });
-}
-
-/** Returns false when the list is full. */
 export function saveCompany(company: CompanyItem): boolean {
-  return insertCompany(createSavedCompany(company, new Date()), 0);
+  return persistedList.insertEntry(createSavedCompany(company, getServerTime()));
 }
 
-/** Returns a function that restores the company, or returns false when the list is full by then. */
-export function removeSavedCompany(company: SavedCompany): () => boolean {
-  const { companies } = useSavedCompaniesStore.getState();
-  const index = companies.findIndex((saved) => saved.companyId === company.companyId);
-  useSavedCompaniesStore.setState({
-    companies: companies.filter((saved) => saved.companyId !== company.companyId),
-  });
-  return () => insertCompany(company, index);
-}
+export const removeSavedCompany = persistedList.removeEntry;
 
-export function markCompanySeen(company: CompanyItem): void {
-  updateCompanies([company], (saved) => applyCompanyVisit(saved, company, new Date()));
+export function markCompanySeen(company: CompanyItem, seenAt: Date): void {
+  persistedList.updateEntries((saved) =>
+    saved.companyId === company.id ? applyCompanyVisit(saved, company, seenAt) : saved,
+  );
 }
 
 export function refreshSavedCompanies(items: CompanyItem[]): void {
-  updateCompanies(items, applyCompanyLookup);
+  persistedList.updateEntries((saved) => {
+    const item = items.find(({ id }) => id === saved.companyId);
+    return item ? applyCompanyLookup(saved, item) : saved;
+  });
 }

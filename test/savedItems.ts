@@ -1,15 +1,13 @@
 /** Puts items in the saved stores, as an earlier run of the app would have. */
 import { createSavedRecord } from '@/domain/saved/savedRecord';
 import { saveCompany } from '@/stores/savedCompaniesStore';
-import { saveRecord, setRecordNote, useSavedRecordsStore } from '@/stores/savedRecordsStore';
+import { saveRecord, useSavedRecordsStore } from '@/stores/savedRecordsStore';
 
 import { buildCertificationDetail, buildCertifications } from './builders/certification';
 import { buildCompany } from './builders/company';
 
 export function seedSavedRecord({ note = '', ...overrides } = {}) {
-  const record = buildCertificationDetail(overrides);
-  saveRecord(record);
-  setRecordNote(record.id, note);
+  saveRecord(buildCertificationDetail(overrides), note);
 }
 
 /** The models are `MODEL-1` and up, in list order. */

@@ -43,8 +43,20 @@ it('keeps related records out of the snapshot', () => {
   expect(saved.snapshot.relatedItems).toEqual([]);
 });
 
-it('reads a stored record with an unknown category as "other"', () => {
-  const stored = buildSavedRecord({ category: 'drone' });
+it.each([
+  [{ category: 'drone' }, { category: 'other' }],
+  [
+    { status: 'suspended', statusReason: 'appealed' },
+    { status: 'changed', statusReason: 'unknown' },
+  ],
+  [
+    { isRecalled: true, recalls: [{ recallType: 'imported' }] },
+    { isRecalled: true, recalls: [] },
+  ],
+])('reads the note beside a snapshot that holds %j', (storedFields, expectedFields) => {
+  const stored = { ...buildSavedRecord(storedFields), note: 'check price' };
 
-  expect(savedRecordSchema.parse(stored).snapshot.category).toBe('other');
+  const saved = savedRecordSchema.parse(stored);
+
+  expect(saved).toMatchObject({ note: 'check price', snapshot: expectedFields });
 });

@@ -2,29 +2,29 @@
 import { z } from 'zod';
 
 import type { CertificationDetail, CertificationItem } from '@/integrations/api/generated';
-import {
-  zCategory,
-  zCertificationDetail,
-  zCertificationItem,
-} from '@/integrations/api/generated/zod.gen';
+import { zCertificationDetail } from '@/integrations/api/generated/zod.gen';
 
 export const MAX_SAVED_RECORDS = 500;
 
-const recordStateSchema = zCertificationItem.pick({
-  status: true,
-  statusReason: true,
-  isRecalled: true,
+const detailFields = zCertificationDetail.shape;
+
+// An enum value that only a newer app knows must not hide the record and its note.
+const snapshotSchema = zCertificationDetail.extend({
+  category: detailFields.category.catch('other'),
+  status: detailFields.status.catch('changed'),
+  statusReason: detailFields.statusReason.catch('unknown'),
+  recalls: detailFields.recalls.catch([]),
+  otherRevisionRecalls: detailFields.otherRevisionRecalls.catch([]),
 });
 
 export const savedRecordSchema = z.object({
   certId: z.string(),
   savedAt: z.iso.datetime(),
   note: z.string(),
-  // A category from a newer app version must not cost the user the record and its note.
-  snapshot: zCertificationDetail.extend({ category: zCategory.catch('other') }),
+  snapshot: snapshotSchema,
   isListed: z.boolean(),
   /** The state that the user last saw on Detail. */
-  seenState: recordStateSchema,
+  seenState: snapshotSchema.pick({ status: true, statusReason: true, isRecalled: true }),
 });
 
 export type SavedRecord = z.infer<typeof savedRecordSchema>;

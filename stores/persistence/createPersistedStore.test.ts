@@ -1,16 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { createListSchema, createPersistedStore } from './createPersistedStore';
+import { createPersistedStore } from './createPersistedStore';
 import { clearDeviceStorage, writeFailureStore } from './deviceStorage';
 
 const KEY = 'certradar:notes:v1';
 
 function createNotesStore() {
-  return createPersistedStore('notes', {
-    notes: createListSchema(z.object({ text: z.string() })),
-    order: z.enum(['newest', 'oldest']).catch('newest'),
-  });
+  return createPersistedStore(
+    'notes',
+    z.object({
+      notes: z.array(z.object({ text: z.string() })).catch([]),
+      order: z.enum(['newest', 'oldest']).catch('newest'),
+    }),
+  );
 }
 
 async function loadNotesStore() {
@@ -38,15 +41,6 @@ describe('reading', () => {
     const store = await loadNotesStore();
 
     expect(store.getState()).toEqual({ notes: [{ text: '가격 확인' }], order: 'oldest' });
-  });
-
-  it('keeps the valid entries of a list that has invalid ones', async () => {
-    const notes = [{ text: 'first' }, { text: 7 }, null, { text: 'last' }];
-    await AsyncStorage.setItem(KEY, JSON.stringify({ notes }));
-
-    const store = await loadNotesStore();
-
-    expect(store.getState().notes).toEqual([{ text: 'first' }, { text: 'last' }]);
   });
 
   it('keeps the valid fields when another field is invalid', async () => {

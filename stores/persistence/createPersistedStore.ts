@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -8,17 +8,12 @@ import { getStorageKey } from './storageKeys';
 /**
  * Creates a store that is kept on the device. Add it to the list in `stores/localData.ts`.
  *
- * Every schema in `fields` must end in `.catch(value)`. That value is the field's initial state,
- * and replaces a stored value that is invalid without affecting the other fields.
+ * `schema` must accept any object: `{}` gives the initial state, and a field with `.catch(value)`
+ * replaces an invalid stored value without affecting the other fields.
  */
-export function createPersistedStore<Fields extends Record<string, z.ZodCatch>>(
-  name: string,
-  fields: Fields,
-) {
-  const schema = z.object(fields);
+export function createPersistedStore<State>(name: string, schema: z.ZodType<State>) {
   const initialState = schema.parse({});
-
-  return create(
+  const store = create(
     persist(() => initialState, {
       name: getStorageKey(name),
       storage: createDeviceStorage(),
@@ -26,12 +21,6 @@ export function createPersistedStore<Fields extends Record<string, z.ZodCatch>>(
       skipHydration: true,
     }),
   );
-}
 
-/** Returns the schema of a stored list that keeps its valid entries when others are invalid. */
-export function createListSchema<Entry>(entrySchema: z.ZodType<Entry>) {
-  return z
-    .array(entrySchema.nullable().catch(null))
-    .transform((entries) => entries.filter((entry): entry is Entry => entry !== null))
-    .catch([]);
+  return Object.assign(store, { resetState: () => store.setState(initialState) });
 }

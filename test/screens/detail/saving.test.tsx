@@ -46,6 +46,16 @@ it('restores the note when an unsave is undone', async () => {
   expect(screen.getByText('check price')).toBeOnTheScreen();
 });
 
+it('restores the note when an unsaved record is saved again', async () => {
+  seedSavedRecord({ id: 'charger', note: 'check price' });
+  await renderDetail({ id: 'charger' });
+  fireEvent.press(screen.getByRole('button', { name: 'Unsave record' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save record' }));
+
+  expect(screen.getByText('check price')).toBeOnTheScreen();
+});
+
 describe('the cap of 500 records', () => {
   it('accepts the 500th', async () => {
     seedSavedRecords(499);
