@@ -57,16 +57,12 @@ function NewsRow({ line }: { line: NewsLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.rowPadding,
-    paddingBottom: SPACING.xs,
-  },
+  card: { paddingHorizontal: SPACING.rowPadding, paddingBottom: SPACING.xs },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingBottom: SPACING.xs,
+    minHeight: SIZES.touchTarget,
   },
   row: {
     flexDirection: 'row',

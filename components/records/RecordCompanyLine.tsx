@@ -7,13 +7,20 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { SourceBadge } from '@/components/ui/SourceBadge';
 import { Text } from '@/components/ui/Text';
+import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useMessages } from '@/contexts/LanguageContext';
 import type { TextRange } from '@/domain/textRanges';
 import type { CertificationItem } from '@/integrations/api/generated';
 
-// The target grows mostly into the row's padding, so that the centre of the row opens the record.
-const HIT_SLOP = { top: SPACING.sm, bottom: SPACING.lg, left: SPACING.sm, right: SPACING.sm };
+// Only the row's padding is available below the link: the next row takes any touch beyond it.
+const HIT_SLOP = {
+  top: SIZES.touchTarget - TEXT_VARIANTS.small.lineHeight - SPACING.md,
+  bottom: SPACING.md,
+  left: SPACING.sm,
+  right: SPACING.sm,
+};
 
 type Props = { record: CertificationItem; ranges?: readonly TextRange[] };
 

@@ -37,6 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.inlineGap,
     borderRadius: RADII.chip,
+    // The callout overlaps the touch area of the company link above it.
+    pointerEvents: 'none',
   },
   text: { flex: 1 },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { TEXT_VARIANTS } from '@/constants/typography';
 
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
@@ -31,7 +33,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingTop: SPACING.sectionGap,
-    paddingBottom: SPACING.cardGap,
+    // Keeps the content below from covering the action's touch area.
+    paddingBottom: (SIZES.touchTarget - TEXT_VARIANTS.section.lineHeight) / 2,
   },
   title: { flex: 1 },
 });

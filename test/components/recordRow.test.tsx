@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { buildCertification } from '@/test/builders/certification';
@@ -37,6 +38,16 @@ it('has no link for a record without a company', async () => {
 
   expect(row).toHaveTextContent(/No company listed/);
   expect(within(row).queryByRole('link')).not.toBeOnTheScreen();
+});
+
+it('gives the company link a touch height of 44 points inside its row', async () => {
+  const row = await renderRow({ companyName: '새길무역' });
+
+  const { top, bottom } = within(row).getByRole('link').props.hitSlop;
+  const { lineHeight } = StyleSheet.flatten(within(row).getByText('새길무역').props.style);
+  const { paddingVertical } = StyleSheet.flatten(row.props.style);
+
+  expect(top + lineHeight + Math.min(bottom, paddingVertical)).toBe(44);
 });
 
 it('offers the company link as an accessibility action', async () => {
