@@ -8,10 +8,11 @@ it.each([
   [9_999, 'ko', '9,999'],
   [10_000, 'ko', '1만'],
   [79_400, 'ko', '7.9만'],
+  [105_996, 'ko', '10만'],
   [1_061_000, 'ko', '106만'],
   [79_400, 'en', '79K'],
-  [999_700, 'en', '1M'],
-  [1_061_000, 'en', '1.1M'],
+  [999_700, 'en', '999K'],
+  [1_161_000, 'en', '1.1M'],
 ])('abbreviates %i in %s as %s', (count, language, expectedText) => {
   expect(formatCompactCount(count, language)).toBe(expectedText);
 });
