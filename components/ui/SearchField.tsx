@@ -29,7 +29,8 @@ export function SearchField({ style, ...inputProps }: Props): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, hasText && styles.filledInput]}
+        // A style that changed with the text would restyle a Hangul syllable mid-composition.
+        style={styles.input}
         {...inputProps}
       />
       {hasText && (

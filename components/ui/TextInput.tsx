@@ -25,6 +25,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
 const useStyles = createThemedStyles((colors) => ({
   input: {
     padding: 0,
+    // The field around the input draws its only border.
     outlineStyle: 'solid',
     outlineWidth: 0,
     fontFamily: FONT_FAMILIES.regular,

@@ -1,7 +1,6 @@
 import { RADII } from '@/constants/radii';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
-import { FONT_FAMILIES } from '@/constants/typography';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 /** Shared by the search field and the button that imitates it. */
@@ -18,6 +17,5 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   input: { flex: 1, alignSelf: 'stretch', minWidth: 0 },
-  filledInput: { fontFamily: FONT_FAMILIES.semiBold },
-  placeholder: { flex: 1 },
+  placeholder: { flex: 1, marginRight: SPACING.sm },
 }));
