@@ -3,6 +3,7 @@ import { createContext, use, useMemo, type ReactElement, type ReactNode } from '
 
 import { createDateFormatters, type DateFormatters } from '@/domain/dateFormat';
 import { selectLanguage, type Language } from '@/domain/language';
+import { UNKNOWN_COUNTRY } from '@/domain/search/filters';
 import { useKstDate } from '@/hooks/useKstDate';
 import { MESSAGES } from '@/locales';
 import { getCountryName } from '@/locales/countries';
@@ -22,7 +23,7 @@ function createLocalization(language: Language, today: string): Localization {
   const formatters: Formatters = {
     ...createDateFormatters(language, today),
     formatCountry: (code) =>
-      code === null || code === 'unknown'
+      code === null || code === UNKNOWN_COUNTRY
         ? MESSAGES[language].common.unknownCountry
         : getCountryName(code, language),
   };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { BottomOverlay, TAB_BAR_OFFSET } from '@/components/ui/BottomOverlay';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useNewRecordCount } from '@/hooks/useNewRecordCount';
 
 type Props = { fetchedAt: number; onPress: () => void };
@@ -19,23 +19,24 @@ export function NewRecordsPill({ fetchedAt, onPress }: Props): ReactElement | nu
   const styles = useStyles();
   const { latest } = useMessages().home;
   const newRecordCount = useNewRecordCount(fetchedAt);
-  const bottom = useBottomMargin() + SIZES.tabBar + SPACING.md;
 
   if (newRecordCount === 0) return null;
   return (
-    <Animated.View aria-live="polite" entering={FadeInDown} style={[styles.overlay, { bottom }]}>
-      <Pressable onPress={onPress} style={styles.pill}>
-        <Icon name="arrow-up" size="sm" color="onFill" />
-        <Text variant="rowText" weight="bold" color="onFill">
-          {latest.newRecords(newRecordCount)}
-        </Text>
-      </Pressable>
-    </Animated.View>
+    <BottomOverlay offset={TAB_BAR_OFFSET}>
+      <Animated.View aria-live="polite" entering={FadeInDown} style={styles.centered}>
+        <Pressable onPress={onPress} style={styles.pill}>
+          <Icon name="arrow-up" size="sm" color="onFill" />
+          <Text variant="rowText" weight="bold" color="onFill">
+            {latest.newRecords(newRecordCount)}
+          </Text>
+        </Pressable>
+      </Animated.View>
+    </BottomOverlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: { position: 'absolute', alignSelf: 'center' },
+  centered: { alignSelf: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

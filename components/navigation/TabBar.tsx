@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BottomOverlay } from '@/components/ui/BottomOverlay';
 import { RADII } from '@/constants/radii';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { TabButton, type TabName } from './TabButton';
@@ -16,12 +16,11 @@ type Props = BottomTabBarProps & { badgedTab: TabName | null };
 /** Floats over the screen's content, and hides while the keyboard is up. */
 export function TabBar({ state, navigation, badgedTab }: Props): ReactElement | null {
   const styles = useStyles();
-  const bottom = useBottomMargin();
   const keyboardHeight = useKeyboardHeight();
   if (keyboardHeight > 0) return null;
 
   return (
-    <View style={[styles.host, { bottom }]}>
+    <BottomOverlay>
       <View accessibilityRole="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -37,18 +36,11 @@ export function TabBar({ state, navigation, badgedTab }: Props): ReactElement | 
           />
         ))}
       </View>
-    </View>
+    </BottomOverlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  host: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
-    paddingHorizontal: SPACING.gutter,
-  },
   bar: {
     flexDirection: 'row',
     height: SIZES.tabBar,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII } from '@/constants/radii';
 import { SIZES } from '@/constants/sizes';
@@ -22,7 +22,6 @@ type Props = Action & {
   size?: 'md' | 'lg';
   trailingIcon?: IconName;
   isDisabled?: boolean;
-  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -33,19 +32,16 @@ export function Button({
   size = 'lg',
   trailingIcon,
   isDisabled = false,
-  isLoading = false,
   style,
 }: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Pressable
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
     >
-      {isLoading && <ActivityIndicator color={colors[foreground]} />}
       <Text
         variant={size === 'lg' ? 'rowTitle' : 'body'}
         weight="semiBold"

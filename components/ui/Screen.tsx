@@ -10,8 +10,13 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.content}>{children}</View>
+    <View
+      testID="screen"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View testID="screen-content" style={styles.content}>
+        {children}
+      </View>
     </View>
   );
 }

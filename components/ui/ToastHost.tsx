@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '@/constants/motion';
@@ -8,10 +8,10 @@ import { RADII } from '@/constants/radii';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 
+import { BottomOverlay, TAB_BAR_OFFSET } from './BottomOverlay';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -20,8 +20,7 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   const [rootSegment] = useSegments();
-  const tabBarHeight = rootSegment === '(tabs)' ? SIZES.tabBar + SPACING.md : 0;
-  const bottom = useBottomMargin() + Math.max(tabBarHeight, useKeyboardHeight());
+  const offset = Math.max(rootSegment === '(tabs)' ? TAB_BAR_OFFSET : 0, useKeyboardHeight());
 
   useEffect(() => {
     if (!toast) return;
@@ -34,7 +33,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.host, { bottom }]}>
+    <BottomOverlay offset={offset}>
       <Animated.View entering={FadeInDown.duration(DURATIONS_MS.transition)} style={styles.toast}>
         <Text variant="rowText" color="onFill" style={styles.message}>
           {message}
@@ -50,18 +49,11 @@ export function ToastHost(): ReactElement | null {
           />
         )}
       </Animated.View>
-    </View>
+    </BottomOverlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  host: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
-    paddingHorizontal: SPACING.gutter,
-  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
