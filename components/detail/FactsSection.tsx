@@ -13,7 +13,7 @@ export function FactsSection({ record }: { record: CertificationDetail }): React
   const { formatCountry, formatDate, formatDateTime } = useFormatters();
   const { fields } = detail;
   const { companyId, countryOfOrigin } = record;
-  const categoryPath = record.agencyCategory?.replace(/\s*>\s*/g, ' › ');
+  const categoryPath = record.agencyCategory?.replace(/\s*>\s*/g, '\u00A0› ');
   return (
     <>
       <SectionHeader title={detail.facts} />

@@ -23,7 +23,7 @@ export function defineScene(
   test(name, async ({ page, locale }, { project }) => {
     await prepareScene({ page, messages: MESSAGES[new Intl.Locale(locale).language] });
 
-    // Chromium breaks Korean inside words; `lineBreakStrategyIOS` in Text has no effect on it.
+    // Wraps Korean as `lineBreakStrategyIOS` does. Android differs: see docs/phone-builds.md.
     await page.addStyleTag({ content: 'body { word-break: keep-all }' });
     const basePath = path.join(OUTPUT_DIRECTORY, project.name, name);
     await saveScreenshot(page, `${basePath}.png`);

@@ -42,7 +42,7 @@ export const detailMessages: Messages['detail'] = {
 
   agencyStatus: (text) => `Agency wording: ${text}`,
   lastChecked: (time) => `Last checked: ${time}`,
-  fromFile: 'From a file that the agency published; it may have changed since',
+  fromFile: 'From a file that the agency published. It may have changed since.',
   activeStatuses: { RRA: 'Listed by RRA', KC: 'Conforming' },
   statuses: commonMessages.statusReasons,
   statusExplanations: {

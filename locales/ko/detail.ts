@@ -37,7 +37,7 @@ export const detailMessages = {
 
   agencyStatus: (text: string) => `기관 표기 ‘${text}’`,
   lastChecked: (time: string) => `${time} 확인`,
-  fromFile: '공개 파일 기준이라 지금과 다를 수 있어요',
+  fromFile: '공개 파일 기준이라 지금과 다를 수 있어요.',
   activeStatuses: { RRA: '국립전파연구원에 등록되어 있어요', KC: '적합 상태로 등록되어 있어요' },
   statuses: {
     amended: '등록 내용이 바뀌었어요',
@@ -59,7 +59,7 @@ export const detailMessages = {
   recall: {
     title: '리콜된 제품이에요',
     otherRevisionTitle: '같은 인증의 다른 번호가 리콜됐어요',
-    otherRevisionMessage: '이 기록과는 다른 제품일 수 있어요. 모델명을 비교해 보세요.',
+    otherRevisionMessage: '이 기록과는 다른 제품일 수 있어요.\n모델명을 비교해 보세요.',
     types: { ordered: '리콜 명령', recommended: '리콜 권고', voluntary: '자발적 리콜' },
     fields: { modelName: '리콜 모델', defect: '결함', hazard: '위해 내용', remedy: '조치 방법' },
     missingRemedy: '리콜 공고를 확인하거나 판매처에 문의해 주세요.',
