@@ -1,4 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
 
 import { AppRoot } from '@/components/root/AppRoot';
 import { getApiBaseUrl } from '@/integrations/api/apiBaseUrl';
@@ -15,6 +16,6 @@ const queryClient = createQueryClient();
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout() {
+export default function RootLayout(): ReactElement {
   return <AppRoot apiClient={apiClient} queryClient={queryClient} />;
 }

@@ -25,6 +25,11 @@ export async function loadLocalData(): Promise<void> {
   await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
 }
 
+/** After `loadLocalData`, true when reading a store's key failed. */
+export function hasUnreadStore(): boolean {
+  return PERSISTED_STORES.some((store) => !store.persist.hasHydrated());
+}
+
 export async function clearLocalData(): Promise<void> {
   // An Undo action holds a copy of the deleted item.
   dismissToast();

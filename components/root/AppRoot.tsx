@@ -1,5 +1,5 @@
 import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ApiClientProvider } from '@/contexts/ApiClientContext';
@@ -16,7 +16,7 @@ type Props = {
   queryClient: QueryClient;
 };
 
-export function AppRoot({ apiClient, queryClient }: Props) {
+export function AppRoot({ apiClient, queryClient }: Props): ReactElement | null {
   const isReady = useIsAppReady();
   useEffect(() => subscribeToDeviceState(), []);
 

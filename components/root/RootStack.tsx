@@ -1,14 +1,14 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useColors } from '@/contexts/ThemeContext';
-import { useWriteFailureToast } from '@/hooks/useWriteFailureToast';
+import { useStorageFailureToasts } from '@/hooks/useStorageFailureToasts';
 
-export function RootStack() {
+export function RootStack(): ReactElement {
   const colors = useColors();
-  useWriteFailureToast();
+  useStorageFailureToasts();
   useEffect(() => SplashScreen.hide(), []);
 
   return (

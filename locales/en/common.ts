@@ -26,8 +26,10 @@ export const commonMessages: Messages['common'] = {
   openCompany: 'Open company analysis',
   recordCount: (count) => formatQuantity(count, 'record'),
 
+  storageReadFailed: 'Could not read your saved data. Restart the app.',
   storageWriteFailed: 'Could not save to this device. Check its free space.',
   linkFailed: 'Could not open the link',
+  showingEarlierData: 'Showing what was loaded earlier.',
   nextPageFailed: 'Could not load more',
 
   tabs: { index: 'Home', search: 'Search', statistics: 'Statistics', saved: 'Saved' },

@@ -23,8 +23,10 @@ export const commonMessages = {
   openCompany: '업체 분석 보기',
   recordCount: (count: number) => `${formatCount(count)}건`,
 
+  storageReadFailed: '저장한 데이터를 읽지 못했어요. 앱을 다시 열어 주세요.',
   storageWriteFailed: '기기에 저장하지 못했어요. 저장 공간을 확인해 주세요.',
   linkFailed: '링크를 열지 못했어요',
+  showingEarlierData: '이전에 불러온 내용을 보여드려요.',
   nextPageFailed: '다음 목록을 불러오지 못했어요',
 
   tabs: { index: '홈', search: '검색', statistics: '통계', saved: '저장' },

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/renderApp';
@@ -24,4 +25,12 @@ it('shows a render error with Retry', async () => {
 
   expect(screen.getByText('Could not show this screen')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it("says so when the device's data cannot be read", async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+
+  await renderApp();
+
+  expect(screen.getByText('Could not read your saved data. Restart the app.')).toBeOnTheScreen();
 });
