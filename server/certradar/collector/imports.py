@@ -17,7 +17,7 @@ from certradar.domain.enums import RunKind
 from certradar.domain.periods import Clock, get_kst_date
 from certradar.sources.files.reader import RecallFile
 
-IMPORT_BATCH_SIZE = 5000
+IMPORT_BATCH_SIZE = 20_000
 IMPORT_LOCK = RunLock(RunGroup.IMPORT)
 
 

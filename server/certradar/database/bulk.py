@@ -6,6 +6,7 @@ from contextlib import closing
 from typing import Any
 
 import psycopg
+from psycopg.copy import QueuedLibpqWriter
 from sqlalchemy import ColumnElement, Select, Text, any_, cast, column, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.exc import DBAPIError
@@ -25,9 +26,10 @@ def copy_rows(session: Session, model: type[Base], rows: Iterable[Row]) -> None:
     """Insert whole `rows` with COPY. PostgreSQL indexes rows while later ones are being built."""
     names = model.__table__.columns.keys()
     statement = f"COPY {model.__tablename__} ({', '.join(names)}) FROM STDIN"
-    cursor = session.connection().connection.cursor()
+    cursor: Any = session.connection().connection.cursor()
     try:
-        with closing(cursor), cursor.copy(statement) as copy:
+        # The queued writer sends from a thread, so an index merge does not stall `rows`.
+        with closing(cursor), cursor.copy(statement, writer=QueuedLibpqWriter(cursor)) as copy:
             for row in rows:
                 copy.write_row([row[name] for name in names])
     except psycopg.Error as error:

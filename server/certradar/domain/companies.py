@@ -49,7 +49,8 @@ _BRANCH_PATTERNS = [
         rf"(?:[\s.,&]*{_TRAILING_FORM}(?:\b|$))*\.?\K.*",
         # (주)세고스(광주공장)
         rf"\s*\([^()]*{_ANY_BRANCH_TYPE}\)$",
-        # (주)위닉스화성공장, 태양정밀2공장
+        # (주)위닉스화성공장, 태양정밀2공장. The lookahead spares most names the list of locations.
+        rf"^(?=.*{_ANY_BRANCH_TYPE}).*?\K"
         rf"[\s/-]*(?:{_LOCATION}\s*(?:{_BRANCH_NUMBER})?|{_BRANCH_NUMBER})"
         rf"{_ANY_BRANCH_TYPE}\s*\d?$",
         # (주)우람 진량공장: a location that is not listed

@@ -1,12 +1,14 @@
 """The one normalization that stored text and queries share."""
 
 import unicodedata
+from functools import lru_cache
 
 import regex
 
 _IGNORED_CHARACTERS = regex.compile(r"[\p{White_Space}\p{Dash}\p{Default_Ignorable_Code_Point}]+")
 
 
+@lru_cache(maxsize=2**16)
 def normalize_text(text: str) -> str:
     """Apply NFKC and case folding, then remove white space, dashes and zero-width characters."""
     return _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).casefold())

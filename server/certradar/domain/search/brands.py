@@ -1,7 +1,7 @@
 """Brands, and the company names under which the agencies list them."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from pydantic import BaseModel
 
@@ -33,6 +33,7 @@ def load_brands() -> list[Brand]:
     ]
 
 
+@lru_cache(maxsize=2**17)
 def find_brand(normalized_company_name: str) -> Brand | None:
     match = _compile_company_pattern().fullmatch(normalized_company_name)
     return load_brands()[match.lastindex - 1] if match and match.lastindex else None
