@@ -18,7 +18,8 @@ export function SeriesLine({ values, color, plot, hasArea }: Props): ReactElemen
   const colors = useColors();
   const gradientId = useId();
   const geometry = useMemo(() => layOutLine(values, plot), [values, plot]);
-  const shape = { geometry, initialGeometry: { ...geometry, ys: values.map(() => plot.height) } };
+  const zeros = values.map(() => 0);
+  const shape = { geometry, initialGeometry: layOutLine(zeros, plot) };
   return (
     <>
       {hasArea && (
