@@ -37,18 +37,24 @@ describe('elideLeadingText', () => {
       '이어폰',
     );
 
-    expect(markHighlights(elideLeadingText(segments))).toBe('…(블루투스 [이어폰])');
+    expect(markHighlights(elideLeadingText(segments, { columnCount: 32 }))).toBe(
+      '…(블루투스 [이어폰])',
+    );
   });
 
   it("counts the width of the line's label", () => {
     const segments = splitByTerm('Guangdong Shunde City Nova', 'Nova');
 
-    expect(markHighlights(elideLeadingText(segments, 'Manufacturer'))).toBe('… City [Nova]');
+    expect(
+      markHighlights(elideLeadingText(segments, { columnCount: 32, label: 'Manufacturer' })),
+    ).toBe('… City [Nova]');
   });
 
   it('keeps Latin text whose highlight fits on the line', () => {
     const segments = splitByTerm('Wireless Bluetooth Speaker', 'Speaker');
 
-    expect(markHighlights(elideLeadingText(segments))).toBe('Wireless Bluetooth [Speaker]');
+    expect(markHighlights(elideLeadingText(segments, { columnCount: 32 }))).toBe(
+      'Wireless Bluetooth [Speaker]',
+    );
   });
 });

@@ -18,8 +18,6 @@ export function splitByRanges(text: string, ranges: readonly TextRange[]): TextS
   return segments.filter((segment) => segment.text !== '');
 }
 
-/** What one line of a row holds on a narrow phone. */
-const VISIBLE_COLUMN_COUNT = 32;
 const CONTEXT_LENGTH = 6;
 
 /** A Hangul syllable is about as wide as two ASCII characters. */
@@ -29,13 +27,16 @@ function countColumns(text: string): number {
 
 /**
  * Shortens the text before the first highlight when the line would end before that highlight does.
- * `label` precedes the segments on the line.
+ * The line holds `columnCount` ASCII characters, and `label` precedes the segments on it.
  */
-export function elideLeadingText(segments: TextSegment[], label = ''): TextSegment[] {
+export function elideLeadingText(
+  segments: TextSegment[],
+  { columnCount, label = '' }: { columnCount: number; label?: string },
+): TextSegment[] {
   const [prefix, highlight] = segments;
   if (!prefix || prefix.isHighlighted || !highlight) return segments;
   const context = [...prefix.text].slice(-CONTEXT_LENGTH).join('');
-  const isVisible = countColumns(label + prefix.text + highlight.text) <= VISIBLE_COLUMN_COUNT;
+  const isVisible = countColumns(label + prefix.text + highlight.text) <= columnCount;
   if (isVisible || context === prefix.text) return segments;
   return [{ ...prefix, text: `…${context}` }, ...segments.slice(1)];
 }

@@ -4,6 +4,9 @@ import { elideLeadingText, splitByRanges, type TextRange } from '@/domain/textRa
 
 import { Text, type TextProps } from './Text';
 
+/** What one line of a row holds on a narrow phone. The title shares its line with the date. */
+const COLUMN_COUNTS = { title: 18, other: 32 };
+
 type Props = Omit<TextProps, 'children'> & {
   text: string;
   ranges?: readonly TextRange[];
@@ -13,8 +16,9 @@ type Props = Omit<TextProps, 'children'> & {
 
 export function HighlightedText({ text, ranges = [], label, ...textProps }: Props): ReactElement {
   const segments = splitByRanges(text, ranges);
+  const columnCount = COLUMN_COUNTS[textProps.variant === 'rowTitle' ? 'title' : 'other'];
   const visibleSegments =
-    textProps.numberOfLines === 1 ? elideLeadingText(segments, label) : segments;
+    textProps.numberOfLines === 1 ? elideLeadingText(segments, { columnCount, label }) : segments;
   return (
     <Text {...textProps}>
       {label !== undefined && (

@@ -182,3 +182,14 @@ describe('links', () => {
     expect(apiClient.getCompany).toHaveBeenCalledWith('hanbit', expect.anything());
   });
 });
+
+it('shortens a long model name to bring a late match into view', async () => {
+  await renderSearchWithPage({
+    items: [buildCertification({ modelName: 'PREMIUM ULTRA SLIM NOVA' })],
+    highlightTerms: ['nova'],
+  });
+
+  await searchFor('nova');
+
+  expect(screen.getByText('… SLIM NOVA')).toBeOnTheScreen();
+});
