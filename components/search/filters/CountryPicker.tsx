@@ -12,26 +12,13 @@ import { COMMON_COUNTRY_CODES, COUNTRY_CODES } from '@/constants/countries';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { LANGUAGES } from '@/domain/language';
 import { UNKNOWN_COUNTRY } from '@/domain/search/filters';
 import { normalizeText } from '@/domain/search/normalization';
-import { getCountryName } from '@/locales/countries';
+import { searchCountries } from '@/locales/countrySearch';
 
 import type { FilterEditorProps } from './types';
 
 const MIN_CHIP_ROW_COUNT = 4;
-
-// In NFD, a syllable that is still being typed is a prefix of the finished one.
-function decomposeText(text: string): string {
-  return normalizeText(text).normalize('NFD');
-}
-
-function findCountryCodes(text: string): string[] {
-  const typedText = decomposeText(text);
-  return COUNTRY_CODES.filter((code) =>
-    LANGUAGES.some((language) => decomposeText(getCountryName(code, language)).includes(typedText)),
-  );
-}
 
 /** Offers the common and the selected countries, and finds any other by name. */
 export function CountryPicker({
@@ -42,7 +29,7 @@ export function CountryPicker({
   const { formatCountry } = useFormatters();
   const [text, setText] = useState('');
   const codes = normalizeText(text)
-    ? sortBy(findCountryCodes(text), formatCountry)
+    ? sortBy(searchCountries(COUNTRY_CODES, text), formatCountry)
     : union(COMMON_COUNTRY_CODES, [UNKNOWN_COUNTRY], countries);
 
   return (
