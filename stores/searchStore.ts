@@ -11,7 +11,7 @@ import { addRecentSearch } from './recentSearchesStore';
 type SearchData = {
   search: Search;
   sort: Sort;
-  /** Lists every record, although there is neither a query nor a filter. */
+  /** Lists every record while there is neither a query nor a filter. */
   isListingAll: boolean;
   /** While a saved search is open and unchanged, the time of the visit before this one. */
   previousVisitAt: string | null;
@@ -61,7 +61,8 @@ export function createSearchStore(): SearchStore {
     function editSearch(changes: Partial<Search>): void {
       const search = { ...get().search, ...changes };
       if (isEqual(search, get().search)) return;
-      set({ search, isListingAll: false, previousVisitAt: null, isNewOnly: false });
+      const isListingAll = get().isListingAll && search.query === '';
+      set({ search, isListingAll, previousVisitAt: null, isNewOnly: false });
     }
 
     const actions: SearchActions = {

@@ -17,9 +17,9 @@ export function SearchToolbar({ isRunning }: { isRunning: boolean }): ReactEleme
   const messages = useMessages().search;
   const { resetSearch, setFilters } = useSearchActions();
   const search = useSearchState((state) => state.search);
-  const isListingAll = useSearchState((state) => state.isListingAll);
   const getFilterLabels = useFilterLabels();
   const filterLabels = getFilterLabels(search.filters);
+  const isListingAll = useSearchState((state) => state.isListingAll) && filterLabels.length === 0;
   if (!isRunning && filterLabels.length === 0) return null;
 
   // The chips wrap, because a filter scrolled out of view would hide records without a visible cause.

@@ -51,6 +51,16 @@ describe('the Search tab', () => {
     expect(screen.getByText('Browse by category')).toBeOnTheScreen();
   });
 
+  it('returns to the list of every record when its added filter is removed', async () => {
+    await renderSearchWithPage({ items: buildCertifications(1) });
+    await followLink(() => openSearch());
+    await pressButton('Only KC');
+
+    await pressButton('Remove KC');
+
+    expect(screen.getByText('MODEL-1')).toBeOnTheScreen();
+  });
+
   it('keeps its results during a visit to Detail', async () => {
     const apiClient = await renderSearchWithPage({ items: buildCertifications(1) });
     await searchFor('충전기');
