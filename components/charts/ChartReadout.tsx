@@ -35,5 +35,12 @@ export function ChartReadout({ label, accessory, children }: Props): ReactElemen
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   label: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    // As a later sibling, this row would take the lower part of the accessory's touch target.
+    pointerEvents: 'none',
+  },
 });

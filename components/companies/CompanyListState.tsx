@@ -2,10 +2,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ErrorStateView } from '@/components/ui/ErrorStateView';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { StateView } from '@/components/ui/StateView';
+import { RADII } from '@/constants/radii';
 import { useMessages } from '@/contexts/LanguageContext';
-
-import { CompanyListSkeleton } from './CompanyListSkeleton';
 
 type Props = { query: UseInfiniteQueryResult; hasSearchText: boolean; onClearSearch: () => void };
 
@@ -13,7 +13,9 @@ type Props = { query: UseInfiniteQueryResult; hasSearchText: boolean; onClearSea
 export function CompanyListState({ query, hasSearchText, onClearSearch }: Props): ReactElement {
   const { common, company } = useMessages();
   if (query.error) return <ErrorStateView error={query.error} onRetry={query.refetch} />;
-  if (query.isPending || query.isPlaceholderData) return <CompanyListSkeleton />;
+  if (query.isPending || query.isPlaceholderData) {
+    return <ListSkeleton rowCount={8} avatarRadius={RADII.round} lineWidths={['64%']} />;
+  }
   if (hasSearchText) {
     const clearAction = { label: company.list.clearSearch, onPress: onClearSearch };
     return <StateView icon="search-outline" {...company.list.noMatch} action={clearAction} />;

@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
 import { joinPhrases } from '@/domain/phrases';
 import type { TextRange } from '@/domain/textRanges';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { CompanyItem } from '@/integrations/api/generated';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -36,6 +37,8 @@ export function CompanyRow({
 }: Props): ReactElement {
   const messages = useMessages();
   const { formatRelativeDate } = useFormatters();
+  // In a compact layout the summary needs the avatar's width.
+  const hasAvatar = !useIsCompactLayout();
   const latestRecord = messages.company.latestRecord(formatRelativeDate(company.lastCertDate));
   // A summary that needs two lines breaks between its phrases.
   const summary = joinPhrases([
@@ -49,7 +52,7 @@ export function CompanyRow({
       style={styles.row}
       {...getAccessibilityActionProps([gestureAction])}
     >
-      <CompanyAvatar name={company.name} />
+      {hasAvatar && <CompanyAvatar name={company.name} />}
       <View style={styles.content}>
         <View style={styles.summary}>
           <HighlightedText

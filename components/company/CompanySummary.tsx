@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FigureLink } from '@/components/analysis/FigureLink';
 import { openResults } from '@/components/navigation/searchLinks';
 import { Card } from '@/components/ui/Card';
 import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
-import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { Action } from '@/components/ui/TextButton';
 import { SIZES } from '@/constants/sizes';
@@ -60,17 +60,17 @@ export function CompanySummary({ company }: { company: CompanyItem }): ReactElem
 
 function Figure({ label, count, onPress }: Action & { count: number }): ReactElement {
   return (
-    <Pressable
+    <FigureLink
       accessibilityLabel={`${label} ${formatCount(count)}`}
-      onPress={onPress}
+      onPress={count > 0 ? onPress : undefined}
       style={styles.figure}
     >
       <View style={styles.figureLabel}>
         <Text variant="caption">{label}</Text>
-        <Icon name="chevron-forward" size="xs" />
+        {count > 0 && <Icon name="chevron-forward" size="xs" />}
       </View>
       <Text variant="section">{formatCount(count)}</Text>
-    </Pressable>
+    </FigureLink>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FigureLink } from '@/components/analysis/FigureLink';
 import { SolidBar } from '@/components/charts/SolidBar';
-import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
 import { SPACING } from '@/constants/spacing';
@@ -32,11 +32,12 @@ export function ComparisonRow({
 
   function renderValue(compared: ComparedCompany): ReactElement {
     const value = formatValue(compared);
-    const onPress = getPressHandler?.(compared);
-    const cellProps = {
-      accessibilityLabel: joinPhrases([compared.company.name, label, value]),
-      style: styles.cell,
-      children: (
+    return (
+      <FigureLink
+        accessibilityLabel={joinPhrases([compared.company.name, label, value])}
+        onPress={getPressHandler?.(compared)}
+        style={styles.cell}
+      >
         <Text
           variant="rowText"
           weight="bold"
@@ -45,12 +46,7 @@ export function ComparisonRow({
         >
           {value}
         </Text>
-      ),
-    };
-    return onPress ? (
-      <Pressable onPress={onPress} {...cellProps} />
-    ) : (
-      <View accessible {...cellProps} />
+      </FigureLink>
     );
   }
 

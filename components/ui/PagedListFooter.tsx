@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
-import { useColors } from '@/contexts/ThemeContext';
 
 import { Button } from './Button';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 type Props = {
@@ -18,17 +18,8 @@ type Props = {
 };
 
 export function PagedListFooter({ query }: Props): ReactElement | null {
-  const colors = useColors();
   const { common } = useMessages();
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        accessibilityLabel={common.loading}
-        color={colors.accent}
-        style={styles.footer}
-      />
-    );
-  }
+  if (query.isFetchingNextPage) return <Spinner style={styles.footer} />;
   if (!query.isFetchNextPageError) return null;
   return (
     <View aria-live="polite" style={styles.footer}>

@@ -21,6 +21,6 @@ export const companyMessages = {
       message: '업체명의 일부나 초성으로 검색해 보세요.',
     },
     clearSearch: '검색어 지우기',
-    empty: { title: '아직 업체가 없어요', message: '기록이 수집되면 여기에 보여 드릴게요.' },
+    empty: { title: '아직 업체가 없어요', message: '기록이 수집되면 여기에 보여드려요.' },
   },
 };

@@ -19,7 +19,7 @@ export const statisticsMessages = {
   },
   emptySource: {
     title: '아직 통계가 없어요',
-    message: '기록이 수집되면 여기에 보여 드릴게요.',
+    message: '기록이 수집되면 여기에 보여드려요.',
     action: '새로고침',
   },
 };

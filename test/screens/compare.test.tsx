@@ -1,6 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildCompany, buildCompanyAnalysis, buildMonthlyCounts } from '@/test/builders/company';
+import {
+  buildCompanies,
+  buildCompany,
+  buildCompanyAnalysis,
+  buildMonthlyCounts,
+} from '@/test/builders/company';
 import { buildSlice } from '@/test/builders/stats';
 import { dragChart } from '@/test/charts';
 import { createFakeApiClient } from '@/test/fakeApiClient';
@@ -55,6 +60,16 @@ describe('picker', () => {
     await pressElement(within(screen.getByTestId('saved-companies')).getByText('Beta'));
 
     expect(screen).toHaveSearchParams({ first: 'alpha', second: 'beta' });
+  });
+
+  it('shows five of many saved companies at first', async () => {
+    buildCompanies(6).forEach((company) => seedSavedCompany(company));
+
+    await renderCompare({ initialUrl: '/compare?first=alpha' });
+
+    expect(
+      within(screen.getByTestId('saved-companies')).getAllByTestId('company-row'),
+    ).toHaveLength(5);
   });
 
   it('does not offer the first company', async () => {
