@@ -2,6 +2,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EdgeBackGesture } from '@/components/charts/EdgeBackGesture';
 import { CompanySearch } from '@/components/companies/CompanySearch';
 import { Comparison } from '@/components/compare/Comparison';
 import { SavedCompanyOptions } from '@/components/compare/SavedCompanyOptions';
@@ -34,6 +35,7 @@ export default function CompareScreen(): ReactElement {
   }
   return (
     <Screen>
+      <EdgeBackGesture />
       <StackHeader title={compare.title}>
         <View style={styles.action}>
           <TextButton label={compare.change} onPress={() => setSecondCompany(undefined)} />

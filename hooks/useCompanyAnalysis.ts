@@ -10,11 +10,16 @@ import type {
   CertificationPage,
   CompanyAnalysis,
 } from '@/integrations/api/generated';
+import { getServerTime } from '@/integrations/api/serverClock';
+
+import { PAGED_REFETCH_OPTIONS } from './paging';
+
+export type LoadedAnalysis = CompanyAnalysis & { loadedAt: number };
 
 /** Only the first page has the analysis. */
-type Page = { analysis?: CompanyAnalysis; records: CertificationPage };
+type Page = { analysis?: LoadedAnalysis; records: CertificationPage };
 
-type CompanyData = { analysis?: CompanyAnalysis; records: CertificationItem[] };
+type CompanyData = { analysis?: LoadedAnalysis; records: CertificationItem[] };
 
 function joinPages({ pages }: InfiniteData<Page>): CompanyData {
   return { analysis: pages[0]?.analysis, records: pages.flatMap(({ records }) => records.items) };
@@ -29,7 +34,8 @@ export function useCompanyAnalysis(companyId: string): UseInfiniteQueryResult<Co
       return { records: await apiClient.searchCertifications({ companyId, cursor }, signal) };
     }
     const analysis = await apiClient.getCompany(companyId, signal);
-    return { analysis, records: analysis.records };
+    const loadedAt = getServerTime().getTime();
+    return { analysis: { ...analysis, loadedAt }, records: analysis.records };
   }
 
   return useInfiniteQuery({
@@ -40,5 +46,6 @@ export function useCompanyAnalysis(companyId: string): UseInfiniteQueryResult<Co
     select: joinPages,
     // A cached copy would mark a saved company as seen without showing its new records.
     gcTime: 0,
+    ...PAGED_REFETCH_OPTIONS,
   });
 }

@@ -1,24 +1,25 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { CertificationItem, CompanyItem } from '@/integrations/api/generated';
+import type { SavedCompany } from '@/domain/saved/savedCompany';
 import { markCompanySeen, useSavedCompany } from '@/stores/savedCompaniesStore';
 
+import type { LoadedAnalysis } from './useCompanyAnalysis';
+
 /**
- * Records a visit to a saved company once `loadedCompany` is defined.
- * Returns a predicate for the records that were collected since the previous visit.
+ * Records a visit to a saved company once `analysis` is defined.
+ * Returns the company as the previous visit left it.
  */
 export function useCompanyVisit(
   companyId: string,
-  loadedCompany: CompanyItem | undefined,
-): (record: CertificationItem) => boolean {
+  analysis: LoadedAnalysis | undefined,
+): SavedCompany | undefined {
   const isFocused = useIsFocused();
-  const [previousVisitAt] = useState(useSavedCompany(companyId)?.lastSeenAt);
+  const [previousVisit] = useState(useSavedCompany(companyId));
 
   useEffect(() => {
-    if (loadedCompany && isFocused) markCompanySeen(loadedCompany);
-  }, [loadedCompany, isFocused]);
+    if (analysis && isFocused) markCompanySeen(analysis.company, new Date(analysis.loadedAt));
+  }, [analysis, isFocused]);
 
-  return (record) =>
-    previousVisitAt !== undefined && Date.parse(record.collectedAt) > Date.parse(previousVisitAt);
+  return previousVisit;
 }

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
 import { useLanguage, useMessages, useToday } from '@/contexts/LanguageContext';
@@ -13,21 +15,16 @@ import { showToast } from '@/stores/toastStore';
 
 const MAX_PAGE_SIZE = 100;
 
-type CsvExport = { exportCsv: () => void; isExporting: boolean };
-
-type ExportContent = { rows: CsvRow[]; isTruncated: boolean };
+export type CsvExport = { exportCsv: () => void; isExporting: boolean };
 
 type SortedCriteria = SearchCriteria & { sort: Sort };
 
-function useCsvExport(fileLabel: string, loadContent: () => Promise<ExportContent>): CsvExport {
+function useCsvExport(fileLabel: string, loadRows: () => Promise<CsvRow[]>): CsvExport {
   const messages = useMessages();
   const today = useToday();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      const { rows, isTruncated } = await loadContent();
-      await shareCsvFile(`certradar-${fileLabel}-${today}.csv`, formatCsv(rows));
-      // Shown after the share sheet, which would cover it.
-      if (isTruncated) showToast({ message: messages.export.truncated });
+      await shareCsvFile(`certradar-${fileLabel}-${today}.csv`, formatCsv(await loadRows()));
     },
     onError: () => showToast({ message: messages.export.failed }),
     // The default would pause an export while the device is offline.
@@ -52,19 +49,22 @@ async function fetchRecords(
   return { records, isTruncated: cursor !== null };
 }
 
-export function useSearchExport(criteria: SortedCriteria): CsvExport {
+/** `isTruncated` holds from an export that the row limit cut until `criteria` change. */
+export function useSearchExport(criteria: SortedCriteria): CsvExport & { isTruncated: boolean } {
   const apiClient = useApiClient();
   const language = useLanguage();
-  return useCsvExport('search', async () => {
+  const [truncatedCriteria, setTruncatedCriteria] = useState<SortedCriteria | null>(null);
+  const csvExport = useCsvExport('search', async () => {
     const { records, isTruncated } = await fetchRecords(apiClient, criteria);
-    return { rows: buildRecordRows(records, language), isTruncated };
+    setTruncatedCriteria(isTruncated ? criteria : null);
+    return buildRecordRows(records, language);
   });
+  return { ...csvExport, isTruncated: isEqual(truncatedCriteria, criteria) };
 }
 
 export function useSavedRecordsExport(): CsvExport {
   const language = useLanguage();
-  return useCsvExport('saved', async () => ({
-    rows: buildSavedRecordRows(useSavedRecordsStore.getState().records, language),
-    isTruncated: false,
-  }));
+  return useCsvExport('saved', async () =>
+    buildSavedRecordRows(useSavedRecordsStore.getState().records, language),
+  );
 }

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useApiClient } from '@/contexts/ApiClientContext';
+import type { SavedCompany } from '@/domain/saved/savedCompany';
 import type { CertificationItem, CompanyItem } from '@/integrations/api/generated';
-import { useSavedCompany } from '@/stores/savedCompaniesStore';
 
 const MAX_RECORD_COUNT = 100;
 
@@ -12,11 +11,11 @@ const MAX_RECORD_COUNT = 100;
  * with an old date, so the first page of the company's records need not hold it.
  */
 export function useNewCompanyRecords(
-  companyId: string,
+  previousVisit: SavedCompany | undefined,
   loadedCompany: CompanyItem | undefined,
 ): CertificationItem[] {
   const apiClient = useApiClient();
-  const [previousVisit] = useState(useSavedCompany(companyId));
+  const companyId = previousVisit?.companyId;
   const collectedAfter = previousVisit?.lastSeenAt;
   const { data } = useQuery({
     queryKey: ['new-company-records', companyId, collectedAfter],

@@ -17,7 +17,7 @@ export function useSavedSearchVisit(loadedPage: ResultPage | undefined): string 
 
   useEffect(() => {
     if (!loadedPage || !isFocused || previousVisitAt === null) return;
-    markSearchSeen(loadedPage.search, getVisitTime(loadedPage.requestedAt, loadedPage.items));
+    markSearchSeen(loadedPage.search, getVisitTime(loadedPage.loadedAt, loadedPage.items));
   }, [loadedPage, isFocused, previousVisitAt]);
 
   return previousVisitAt;

@@ -9,12 +9,12 @@ import { useApiClient } from '@/contexts/ApiClientContext';
 import { useSearchState } from '@/contexts/SearchContext';
 import { buildCriteria, type Search, type Sort } from '@/domain/search/search';
 import type { CertificationItem, SearchCriteria, SearchPage } from '@/integrations/api/generated';
+import { getServerTime } from '@/integrations/api/serverClock';
 
-// A refetch reloads every page in sequence, and would shift the rows of a list scrolled this far.
-const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
+import { PAGED_REFETCH_OPTIONS } from './paging';
 
 /** A reply with the request that it answers, which the field may have moved on from. */
-export type ResultPage = SearchPage & { search: Search; sort: Sort; requestedAt: number };
+export type ResultPage = SearchPage & { search: Search; sort: Sort; loadedAt: number };
 
 export type SearchResults = {
   query: UseInfiniteQueryResult<InfiniteData<ResultPage>>;
@@ -34,10 +34,6 @@ export function useSearchCriteria(): SearchCriteria {
   return { ...buildCriteria(search), collectedAfter: collectedAfter ?? undefined };
 }
 
-function canAutoRefetch({ state }: { state: { data?: InfiniteData<ResultPage> } }): boolean {
-  return (state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
-}
-
 function useSearchQuery(): SearchResults['query'] {
   const apiClient = useApiClient();
   const criteria = useSearchCriteria();
@@ -46,17 +42,15 @@ function useSearchQuery(): SearchResults['query'] {
   return useInfiniteQuery({
     queryKey: ['search', criteria, sort],
     queryFn: async ({ pageParam: cursor, signal }): Promise<ResultPage> => {
-      const requestedAt = Date.now();
       const page = await apiClient.searchCertifications({ ...criteria, sort, cursor }, signal);
-      return { ...page, search, sort, requestedAt };
+      return { ...page, search, sort, loadedAt: getServerTime().getTime() };
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     // Every pause in typing is a search, so replies are not kept for reuse.
     gcTime: 0,
     refetchOnMount: 'always',
-    refetchOnReconnect: canAutoRefetch,
-    refetchOnWindowFocus: canAutoRefetch,
+    ...PAGED_REFETCH_OPTIONS,
   });
 }
 

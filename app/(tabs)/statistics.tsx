@@ -1,24 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { StatisticsBody } from '@/components/statistics/StatisticsBody';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { RefetchErrorBanner } from '@/components/ui/RefetchErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Segments } from '@/components/ui/Segments';
+import { Spinner } from '@/components/ui/Spinner';
 import { SIZES } from '@/constants/sizes';
 import { SOURCES } from '@/constants/sources';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
-import { useColors } from '@/contexts/ThemeContext';
 import { STATISTICS_PERIODS, type StatisticsSelection } from '@/domain/statistics';
 import { useStatistics } from '@/hooks/useStatistics';
 
 export default function StatisticsScreen(): ReactElement {
-  const colors = useColors();
   const { common, statistics } = useMessages();
   const [source, setSource] = useState<StatisticsSelection['source']>(null);
   const [period, setPeriod] = useState<StatisticsSelection['period']>('all');
@@ -28,13 +27,7 @@ export default function StatisticsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={common.tabs.statistics}>
-        {query.isPlaceholderData && (
-          <ActivityIndicator
-            accessibilityLabel={common.loading}
-            color={colors.textSecondary}
-            style={styles.indicator}
-          />
-        )}
+        {query.isPlaceholderData && <Spinner style={styles.spinner} />}
       </ScreenHeader>
       <View style={styles.sources}>
         <Segments
@@ -63,7 +56,7 @@ export default function StatisticsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  indicator: { width: SIZES.touchTarget },
+  spinner: { width: SIZES.touchTarget },
   sources: { paddingHorizontal: SPACING.gutter },
   periods: { paddingVertical: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
+import { EdgeBackGesture } from '@/components/charts/EdgeBackGesture';
 import { CompanyCharts } from '@/components/company/CompanyCharts';
 import { CompanySkeleton } from '@/components/company/CompanySkeleton';
 import { CompanySummary } from '@/components/company/CompanySummary';
@@ -12,11 +12,13 @@ import { SaveCompanyButton } from '@/components/saved/SaveCompanyButton';
 import { ErrorStateView } from '@/components/ui/ErrorStateView';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
+import { RefetchErrorBanner } from '@/components/ui/RefetchErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMessages } from '@/contexts/LanguageContext';
-import { loadNextPage } from '@/hooks/loadNextPage';
+import { isUnseenRecord } from '@/domain/saved/savedCompany';
+import { loadNextPage } from '@/hooks/paging';
 import { useCompanyAnalysis } from '@/hooks/useCompanyAnalysis';
 import { useCompanyVisit } from '@/hooks/useCompanyVisit';
 import { useNewCompanyRecords } from '@/hooks/useNewCompanyRecords';
@@ -26,8 +28,8 @@ export default function CompanyScreen(): ReactElement {
   const messages = useMessages();
   const query = useCompanyAnalysis(id);
   const analysis = query.data?.analysis;
-  const isNewRecord = useCompanyVisit(id, analysis?.company);
-  const newRecords = useNewCompanyRecords(id, analysis?.company);
+  const previousVisit = useCompanyVisit(id, analysis);
+  const newRecords = useNewCompanyRecords(previousVisit, analysis?.company);
 
   const header = analysis && (
     <>
@@ -52,6 +54,7 @@ export default function CompanyScreen(): ReactElement {
 
   return (
     <Screen>
+      <EdgeBackGesture />
       <StackHeader title={messages.company.title}>
         {analysis && (
           <>
@@ -66,7 +69,9 @@ export default function CompanyScreen(): ReactElement {
       </StackHeader>
       <RecordList
         records={query.data?.records ?? []}
-        getRowOptions={(record) => ({ isNew: isNewRecord(record) })}
+        getRowOptions={(record) => ({
+          isNew: previousVisit && isUnseenRecord(record, previousVisit),
+        })}
         header={header}
         footer={<PagedListFooter query={query} />}
         emptyState={analysis ? null : fallback}

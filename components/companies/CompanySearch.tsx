@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { DebouncedSearchField } from '@/components/search/DebouncedSearchField';
 import { CardList } from '@/components/ui/CardList';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
+import { RefetchErrorBanner } from '@/components/ui/RefetchErrorBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
@@ -12,7 +12,7 @@ import { useMessages } from '@/contexts/LanguageContext';
 import { findTermRanges } from '@/domain/search/highlights';
 import { normalizeText } from '@/domain/search/normalization';
 import { parseQuery } from '@/domain/search/search';
-import { loadNextPage } from '@/hooks/loadNextPage';
+import { loadNextPage } from '@/hooks/paging';
 import { useCompanyList } from '@/hooks/useCompanyList';
 
 import { CompanyListState } from './CompanyListState';

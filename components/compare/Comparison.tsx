@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { ErrorStateView } from '@/components/ui/ErrorStateView';
+import { RefetchErrorBanner } from '@/components/ui/RefetchErrorBanner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useComparedCompanies } from '@/hooks/useComparedCompanies';
 

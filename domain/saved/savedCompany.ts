@@ -1,7 +1,7 @@
 /** A company kept on the device, with what the user had seen of it at the last visit. */
 import { z } from 'zod';
 
-import type { CompanyItem } from '@/integrations/api/generated';
+import type { CertificationItem, CompanyItem } from '@/integrations/api/generated';
 
 export const MAX_SAVED_COMPANIES = 100;
 
@@ -46,4 +46,12 @@ export function applyCompanyVisit(
 
 export function countNewRecords({ totalCount, lastSeenCount }: SavedCompany): number {
   return Math.max(0, totalCount - lastSeenCount);
+}
+
+/** Includes imported records, as `countNewRecords` does. */
+export function isUnseenRecord(
+  { collectedAt }: CertificationItem,
+  { lastSeenAt }: SavedCompany,
+): boolean {
+  return Date.parse(collectedAt) > Date.parse(lastSeenAt);
 }

@@ -2,7 +2,7 @@ import { buildCertification } from '@/test/builders/certification';
 
 import { getVisitTime, isNewRecord } from './savedSearch';
 
-it('dates a visit by its request', () => {
+it('dates a visit by the time that it loaded', () => {
   const records = [
     buildCertification({ discoveredAt: '2027-01-08T05:00:00Z' }),
     buildCertification({ discoveredAt: null }),

@@ -22,12 +22,12 @@ export function isNewRecord({ discoveredAt }: CertificationItem, lastSeenAt: str
 
 /**
  * Returns the `lastSeenAt` of a visit that loaded `records`. It is later than each of them, even
- * when the device's clock, which gave `requestedAt`, is behind the server's.
+ * when `loadedAt`, an estimate of the server's time, is not.
  */
-export function getVisitTime(requestedAt: number, records: CertificationItem[]): string {
+export function getVisitTime(loadedAt: number, records: CertificationItem[]): string {
   // The added millisecond covers the server's microseconds, which `Date.parse` drops.
   const discoveryTimes = records.flatMap(({ discoveredAt }) =>
     discoveredAt === null ? [] : Date.parse(discoveredAt) + 1,
   );
-  return new Date(Math.max(requestedAt, ...discoveryTimes)).toISOString();
+  return new Date(Math.max(loadedAt, ...discoveryTimes)).toISOString();
 }

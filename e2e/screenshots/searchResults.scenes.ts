@@ -122,6 +122,17 @@ defineScene('search-next-page-error', async ({ page, messages }) => {
     .evaluate((element) => element.scrollIntoView());
 });
 
+defineScene('search-refresh-failed', async ({ page, messages }) => {
+  await page.clock.install();
+  await runSearch(page, FILTERED_SEARCH);
+  await waitForRecords(page);
+  await disconnectApi(page);
+  await page.clock.fastForward('02:00');
+  // The app takes this for a return to the foreground.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByText(messages.common.showingEarlierData).waitFor();
+});
+
 defineScene('search-exporting', async ({ page, messages }) => {
   await runSearch(page, FILTERED_SEARCH);
   await waitForRecords(page);
@@ -135,6 +146,16 @@ defineScene('search-export-error', async ({ page, messages }) => {
   await failApi(page, '/search');
   await page.getByLabel(messages.export.searchResults).click();
   await page.getByText(messages.export.failed).waitFor();
+});
+
+defineScene('search-export-limit', async ({ page, messages }) => {
+  await page.goto('/results?filters={}');
+  await page.getByLabel(messages.export.searchResults).click();
+  await page.getByText(messages.export.truncated.title).waitFor();
+  // A browser has no share sheet, so the export ends in an error that a phone does not show.
+  const errorToast = page.getByText(messages.export.failed);
+  await errorToast.waitFor();
+  await errorToast.waitFor({ state: 'hidden' });
 });
 
 defineScene('search-in-company', async ({ page }) => {

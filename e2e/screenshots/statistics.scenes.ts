@@ -86,5 +86,5 @@ defineScene('statistics-refresh-failed', async ({ page, messages }) => {
   await disconnectApi(page);
   await page.clock.fastForward('02:00');
   await page.getByRole('tab', { name: messages.common.tabs.statistics }).click();
-  await page.getByText(messages.charts.showingEarlierData).waitFor();
+  await page.getByText(messages.common.showingEarlierData).waitFor();
 });

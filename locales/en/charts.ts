@@ -11,5 +11,4 @@ export const chartsMessages: Messages['charts'] = {
   shareTitles: { categories: 'By category', countries: 'By country' },
   shareHint: 'Tap to see records',
   groupedInOther: (count) => `${formatQuantity(count, 'record')} in Other`,
-  showingEarlierData: 'Showing what was loaded earlier.',
 };

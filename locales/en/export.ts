@@ -8,7 +8,10 @@ export const exportMessages: Messages['export'] = {
   savedRecords: 'Export saved records',
   searchResults: 'Export results',
   failed: 'Could not export. Try again.',
-  truncated: `The file holds only the first ${formatCount(MAX_EXPORT_ROW_COUNT)} records. Use filters to export the rest.`,
+  truncated: {
+    title: `The file holds only the first ${formatCount(MAX_EXPORT_ROW_COUNT)} records`,
+    message: 'Use filters to export the rest.',
+  },
   activeStatuses: detailMessages.activeStatuses,
   columns: {
     source: 'Source',

@@ -10,5 +10,4 @@ export const chartsMessages = {
   shareTitles: { categories: '분야별 비중', countries: '제조국별 비중' },
   shareHint: '누르면 기록을 볼 수 있어요',
   groupedInOther: (count: number) => `기타로 묶인 ${formatCount(count)}건`,
-  showingEarlierData: '이전에 불러온 내용을 보여 드려요.',
 };

@@ -5,7 +5,10 @@ export const exportMessages = {
   savedRecords: '저장한 기록 내보내기',
   searchResults: '검색 결과 내보내기',
   failed: '내보내지 못했어요. 다시 시도해 주세요.',
-  truncated: `처음 ${formatCount(MAX_EXPORT_ROW_COUNT)}건만 파일에 담았어요. 나머지는 필터로 나눠서 내보내 주세요.`,
+  truncated: {
+    title: `파일에는 처음 ${formatCount(MAX_EXPORT_ROW_COUNT)}건만 담겨요`,
+    message: '나머지는 필터로 나눠서 내보내 주세요.',
+  },
   activeStatuses: { RRA: '등록', KC: '적합' },
   columns: {
     source: '출처',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { setAppState } from '@/test/device';
 import { createFakeApiClient } from '@/test/fakeApiClient';
@@ -83,5 +84,15 @@ it.each(['/companies/unknown', '/compare?first=company-1&second=unknown'])(
     await renderApp({ apiClient, initialUrl });
 
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
+  },
+);
+
+it.each(['/companies/company-1', '/compare?first=company-1&second=company-2'])(
+  'keeps the back swipe of iOS off the charts at %s',
+  async (initialUrl) => {
+    await renderApp({ apiClient: createFakeApiClient(), initialUrl });
+
+    const topScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+    expect(topScreen.props.fullScreenSwipeEnabled).toBe(false);
   },
 );

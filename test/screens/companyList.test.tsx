@@ -63,6 +63,16 @@ it('keeps its rows while a search loads', async () => {
   expect(screen.getByText('Alpha')).toBeOnTheScreen();
 });
 
+it('shows no earlier match under "All companies" while they load', async () => {
+  const apiClient = await renderCompanyList([buildCompany({ name: 'Alpha' })]);
+  await searchFor('Alpha');
+  apiClient.setDelay(2000);
+
+  await searchFor('');
+
+  expect(screen.queryByTestId('company-row')).not.toBeOnTheScreen();
+});
+
 it('says so when no company matches', async () => {
   await renderCompanyList([buildCompany({ name: 'Alpha' })]);
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { ContentBanner } from '@/components/ui/ContentBanner';
 import { useMessages } from '@/contexts/LanguageContext';
 import { useSearchActions, useSearchState } from '@/contexts/SearchContext';
 import { useSearchCount } from '@/hooks/useSearchCount';
 import { useSearchCriteria } from '@/hooks/useSearchResults';
-
-import { ResultBanner } from './ResultBanner';
 
 /** A new record can have an old date and lie far down the list, so the user can list them alone. */
 export function NewRecordsBanner({
@@ -21,7 +20,7 @@ export function NewRecordsBanner({
 
   const label = isNewOnly ? messages.showAll : messages.showNewOnly;
   return (
-    <ResultBanner
+    <ContentBanner
       tone="accent"
       icon="sparkles"
       title={messages.newSinceLastVisit(newCount)}

@@ -1,17 +1,19 @@
 import memoize from 'lodash/memoize';
 import { type ReactElement, useMemo } from 'react';
 
-import { RefetchErrorBanner } from '@/components/analysis/RefetchErrorBanner';
 import { RecordList } from '@/components/records/RecordList';
 import type { RecordRowOptions } from '@/components/records/RecordRow';
+import { ContentBanner } from '@/components/ui/ContentBanner';
 import { PagedListFooter } from '@/components/ui/PagedListFooter';
+import { RefetchErrorBanner } from '@/components/ui/RefetchErrorBanner';
 import { useMessages } from '@/contexts/LanguageContext';
-import { useSearchActions } from '@/contexts/SearchContext';
+import { useSearchActions, useSearchState } from '@/contexts/SearchContext';
 import { explainExactNumber, explainMatch } from '@/domain/search/matches';
 import { isNewRecord } from '@/domain/search/savedSearch';
 import { getSearchId } from '@/domain/search/search';
-import { loadNextPage } from '@/hooks/loadNextPage';
-import type { ResultPage, SearchResults } from '@/hooks/useSearchResults';
+import { loadNextPage } from '@/hooks/paging';
+import { useSearchExport } from '@/hooks/useCsvExport';
+import { type ResultPage, type SearchResults, useSearchCriteria } from '@/hooks/useSearchResults';
 import type { CertificationItem, SearchCount } from '@/integrations/api/generated';
 import type { Messages } from '@/locales/ko';
 
@@ -52,6 +54,8 @@ export function ResultList({
 }: Props): ReactElement {
   const messages = useMessages();
   const { recordSearch } = useSearchActions();
+  const sort = useSearchState((state) => state.sort);
+  const { isTruncated, ...csvExport } = useSearchExport({ ...useSearchCriteria(), sort });
   // The list asks again for the options of every mounted row whenever a page loads.
   const getMatchOptions = useMemo(
     () => memoize((record: CertificationItem) => buildMatchOptions(record, firstPage, messages)),
@@ -64,10 +68,15 @@ export function ResultList({
       <ResultSummary
         count={query.hasNextPage ? count : { count: records.length, isCapped: false }}
         isOutdated={isOutdated}
+        {...csvExport}
       />
       <ResultNotices page={firstPage} />
       {previousVisitAt !== null && <NewRecordsBanner previousVisitAt={previousVisitAt} />}
-      <RefetchErrorBanner query={query} />
+      {/* A toast would expire while the user is in the app that received the file. */}
+      {isTruncated && (
+        <ContentBanner tone="warning" icon="download" {...messages.export.truncated} />
+      )}
+      <RefetchErrorBanner query={query} onRetry={onRefresh} />
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ContentBanner } from '@/components/ui/ContentBanner';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { useMessages, useToday } from '@/contexts/LanguageContext';
@@ -8,7 +9,6 @@ import { matchesFilters } from '@/domain/search/filters';
 import type { ResultPage } from '@/hooks/useSearchResults';
 
 import { NumberRecalls } from './NumberRecalls';
-import { ResultBanner } from './ResultBanner';
 
 const MAX_LISTED_TERM_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function ResultNotices({ page }: { page: ResultPage }): ReactElement {
     <>
       {page.expandedTerms.length > 0 && <AddedTermsLine terms={page.expandedTerms} />}
       {isOutsideFilters && (
-        <ResultBanner icon="information-circle" title={messages.outsideFilters} />
+        <ContentBanner icon="information-circle" title={messages.outsideFilters} />
       )}
       <NumberRecalls recalls={page.recalls} />
     </>

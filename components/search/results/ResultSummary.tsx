@@ -1,41 +1,35 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES, SIZES } from '@/constants/sizes';
 import { useMessages } from '@/contexts/LanguageContext';
 import { useSearchActions, useSearchState } from '@/contexts/SearchContext';
-import { useColors } from '@/contexts/ThemeContext';
-import { useSearchExport } from '@/hooks/useCsvExport';
-import { useSearchCriteria } from '@/hooks/useSearchResults';
+import type { CsvExport } from '@/hooks/useCsvExport';
 import type { SearchCount } from '@/integrations/api/generated';
 
 import { SortSwitch } from './SortSwitch';
 
-type Props = { count: SearchCount | undefined; isOutdated: boolean };
+type Props = CsvExport & { count: SearchCount | undefined; isOutdated: boolean };
 
 /** The line above the records: their count, the sort and the export. */
-export function ResultSummary({ count, isOutdated }: Props): ReactElement {
+export function ResultSummary({ count, isOutdated, exportCsv, isExporting }: Props): ReactElement {
   const messages = useMessages();
-  const colors = useColors();
   const { setSort } = useSearchActions();
   const sort = useSearchState((state) => state.sort);
-  const { exportCsv, isExporting } = useSearchExport({ ...useSearchCriteria(), sort });
-  const spinner = (
-    <ActivityIndicator accessibilityLabel={messages.common.loading} color={colors.accent} />
-  );
 
   return (
     <View style={styles.summary}>
-      {isOutdated && spinner}
+      {isOutdated && <Spinner />}
       <Text aria-live="polite" weight="bold" color="textStrong" style={styles.count}>
         {count && !isOutdated && messages.search.results.count(count)}
       </Text>
       <SortSwitch value={sort} onChange={setSort} />
       <View style={styles.exportButton}>
         {isExporting ? (
-          spinner
+          <Spinner />
         ) : (
           <IconButton
             icon="download-outline"

@@ -1,9 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildCertification } from '@/test/builders/certification';
+import { buildCertification, buildCertifications } from '@/test/builders/certification';
 import { buildCompany } from '@/test/builders/company';
 import { buildSearchPage } from '@/test/builders/search';
 import { buildSlice } from '@/test/builders/stats';
+import { setAppState } from '@/test/device';
+import { createPagingHandler } from '@/test/fakeSearch';
+import { advanceTime } from '@/test/renderApp';
 import { pressButton, scrollToEnd, searchFor } from '@/test/searchActions';
 
 import { renderCompany } from './renderCompany';
@@ -24,6 +27,12 @@ describe('header', () => {
     });
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('offers no records for a source without any', async () => {
+    await renderCompany({ company: buildCompany({ rraCount: 0 }) });
+
+    expect(screen.getByLabelText('RRA 0')).not.toHaveProp('accessibilityRole', 'button');
   });
 
   it('opens the records of one source from its count', async () => {
@@ -130,6 +139,21 @@ describe('records', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('OLDER')).toBeOnTheScreen();
+  });
+
+  it('does not reload more than three pages on return to the foreground', async () => {
+    const records = buildCertifications(200);
+    const apiClient = await renderCompany(
+      { records: { items: records.slice(0, 30), nextCursor: '30' } },
+      { searchCertifications: createPagingHandler(records) },
+    );
+    for (let pageNumber = 2; pageNumber <= 4; pageNumber += 1) await scrollToEnd();
+    await setAppState('background');
+    await advanceTime(61_000);
+
+    await setAppState('active');
+
+    expect(apiClient.getCompany).toHaveBeenCalledTimes(1);
   });
 
   it('searches within the company', async () => {

@@ -1,13 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { ApiError } from '@/integrations/api/apiError';
+import { syncServerClock } from '@/integrations/api/serverClock';
 import { useSavedCompaniesStore } from '@/stores/savedCompaniesStore';
 import { buildCertification, buildCertifications } from '@/test/builders/certification';
 import { buildCompanies, buildCompany } from '@/test/builders/company';
 import { buildSearchPage } from '@/test/builders/search';
 import { NOW, subtractHours } from '@/test/clock';
+import { advanceTime } from '@/test/renderApp';
 import { seedSavedCompany } from '@/test/savedItems';
-import { pressButton } from '@/test/searchActions';
+import { pressButton, pressElement } from '@/test/searchActions';
 
 import { renderCompany } from './renderCompany';
 
@@ -73,6 +75,31 @@ describe('lastSeenCount', () => {
     await renderCompany({}, { getCompany });
 
     expect(getSavedCompanies()).toMatchObject([{ lastSeenCount: 30 }]);
+  });
+});
+
+describe('lastSeenAt', () => {
+  afterEach(() => syncServerClock(new Date().toISOString()));
+
+  it("follows the server's clock when the device's is a day ahead", async () => {
+    seedSavedCompany();
+    syncServerClock(YESTERDAY);
+
+    await renderCompany();
+
+    expect(Date.parse(getSavedCompanies()[0].lastSeenAt)).toBeLessThan(Date.parse(NOW));
+  });
+
+  it('does not advance on return from Detail, which loads no newer records', async () => {
+    seedSavedCompany();
+    await renderCompany({ records: { items: buildCertifications(1), nextCursor: null } });
+    const [{ lastSeenAt }] = getSavedCompanies();
+    await pressElement(screen.getByTestId('record-row'));
+    await advanceTime(10_000);
+
+    await pressButton('Back');
+
+    expect(getSavedCompanies()).toMatchObject([{ lastSeenAt }]);
   });
 });
 

@@ -9,7 +9,7 @@ import { buildSearchPage } from '@/test/builders/search';
 import { setNetworkConnected } from '@/test/device';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { createPagingHandler } from '@/test/fakeSearch';
-import { renderApp } from '@/test/renderApp';
+import { advanceTime, renderApp } from '@/test/renderApp';
 import { seedSavedRecord } from '@/test/savedItems';
 import { pressButton, pressElement, searchFor } from '@/test/searchActions';
 
@@ -81,6 +81,22 @@ describe('search results', () => {
 
     expect(readSharedRows()).toHaveLength(1000);
     expect(screen.getByText(TRUNCATION_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('keep the notice of the limit while the user is in the receiving app', async () => {
+    await exportSearch(buildCertifications(1001));
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText(TRUNCATION_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('drop the notice of the limit when the search changes', async () => {
+    await exportSearch(buildCertifications(1001));
+
+    await pressButton('Only KC');
+
+    expect(screen.queryByText(TRUNCATION_NOTICE)).not.toBeOnTheScreen();
   });
 
   it('are not shared in part when a later page fails', async () => {

@@ -164,6 +164,22 @@ describe('a return to the foreground', () => {
     expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
+  it('refreshes the count too on Retry', async () => {
+    const apiClient = await renderSearchWithPage({
+      items: buildCertifications(1),
+      nextCursor: '1',
+    });
+    await searchFor('충전');
+    apiClient.setFailure('offline');
+    await returnAfterOneHour();
+    apiClient.setFailure(null);
+    apiClient.countCertifications.mockResolvedValue(buildSearchCount({ count: 742 }));
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('742 records')).toBeOnTheScreen();
+  });
+
   it('does not reload a list that was scrolled past three pages', async () => {
     const apiClient = await renderSearch({
       searchCertifications: createPagingHandler(buildCertifications(200)),
