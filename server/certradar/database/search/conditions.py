@@ -12,6 +12,7 @@ from certradar.domain.search.conditions import (
     Completion,
     Condition,
     ModelIn,
+    ModelSeries,
     Not,
     ProductSubstring,
     Substring,
@@ -58,6 +59,8 @@ def match_condition(rows: FromClause, condition: Condition) -> ColumnElement[boo
             return rows.c.search_text.regexp_match(_ABBREVIATION.format(re.escape(text)))
         case Completion(text, next_characters):
             return rows.c.search_text.regexp_match(f"{re.escape(text)}[{next_characters}]")
+        case ModelSeries(prefix):
+            return rows.c.model_name.istartswith(prefix, autoescape=True)
         case ModelIn(models):
             first_field = func.split_part(rows.c.search_text, FIELD_SEPARATOR, 1)
             values = func.string_to_array(first_field, MODEL_SEPARATOR, type_=ARRAY(Text))

@@ -18,6 +18,9 @@ from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters, build_filter_query
 
 _CERTIFICATIONS = Certification.__table__
+_CANDIDATE_COLUMNS = _CERTIFICATIONS.c[
+    "id", "cert_date", "company_id", "model_name", "search_text", "search_tokens"
+]
 _WINDOWS = (
     func.unnest(bindparam("window_queries", type_=ARRAY(Text)))
     .table_valued("token_query", with_ordinality="position")
@@ -25,9 +28,7 @@ _WINDOWS = (
 )
 # OFFSET 0 hides the sort order from the planner. It would scan the date index to avoid a sort, and
 # read all of it whenever fewer records match than the page holds.
-_CANDIDATES = select(
-    _CERTIFICATIONS.c["id", "cert_date", "company_id", "search_text", "search_tokens"]
-).offset(0)
+_CANDIDATES = select(*_CANDIDATE_COLUMNS).offset(0)
 _WINDOW_CANDIDATES = (
     _CANDIDATES
     # GIN tests its conditions in order. With the window first, it skips the other windows' rows.

@@ -33,6 +33,13 @@ class Completion:
 
 
 @dataclass(frozen=True, slots=True)
+class ModelSeries:
+    """The model as written, with its dashes, starts with `prefix`: SMT-i7020 is no SM- model."""
+
+    prefix: str
+
+
+@dataclass(frozen=True, slots=True)
 class ModelIn:
     """The model, or a derived model, is one of `models`, which all start with the first."""
 
@@ -66,6 +73,7 @@ Condition = (
     | ProductSubstring
     | Abbreviation
     | Completion
+    | ModelSeries
     | ModelIn
     | Tagged
     | AllOf

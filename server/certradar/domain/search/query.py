@@ -11,6 +11,7 @@ from certradar.domain.search.conditions import (
     AnyOf,
     Completion,
     Condition,
+    ModelSeries,
     Not,
     ProductSubstring,
     Substring,
@@ -70,6 +71,8 @@ def _iterate_texts(condition: Condition) -> Iterator[str]:
     match condition:
         case Substring(text) | ProductSubstring(text) | Abbreviation(text) | Completion(text):
             yield text
+        case ModelSeries(prefix):
+            yield prefix
         case AllOf(conditions) | AnyOf(conditions):
             for child in conditions:
                 yield from _iterate_texts(child)

@@ -21,7 +21,7 @@ def list_tiers(query: TextQuery, sort: SearchSort) -> list[Condition]:
         return [query.condition]
     model_start = MODEL_SEPARATOR + "".join(query.words)
     exact_model = Substring(model_start + FIELD_SEPARATOR)
-    model_prefix = Substring(model_start)
+    model_prefix: Condition = Substring(model_start)
     if len(query.words) > 1:
         # The derived model SMARTTV55 starts with the words "smart TV", but TV does not match in it.
         model_prefix = require_all(model_prefix, query.condition)

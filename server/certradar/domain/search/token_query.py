@@ -14,6 +14,7 @@ from certradar.domain.search.conditions import (
     Completion,
     Condition,
     ModelIn,
+    ModelSeries,
     Not,
     ProductSubstring,
     Substring,
@@ -28,6 +29,7 @@ from certradar.domain.search.tokens import (
     list_unigrams,
     quote_tokens,
 )
+from certradar.domain.text import normalize_text
 
 # The time to start an index scan grows with the square of its token count.
 MAX_INDEXED_WORD_COUNT = 8
@@ -47,6 +49,8 @@ def build_token_query(condition: Condition) -> TokenQuery:
             return intersect_queries(
                 [_build_substring_query(text), _build_any_token_query(endings)]
             )
+        case ModelSeries(prefix):
+            return _build_substring_query(MODEL_SEPARATOR + normalize_text(prefix))
         case ModelIn(models):
             return _build_substring_query(MODEL_SEPARATOR + models[0])
         case Tagged(value):

@@ -11,12 +11,12 @@ from certradar.domain.enums import Category
 from certradar.domain.search.brands import Brand, load_brands
 from certradar.domain.search.conditions import (
     Condition,
+    ModelSeries,
     ProductSubstring,
     Substring,
     Tagged,
     require_all,
 )
-from certradar.domain.search.tokens import MODEL_SEPARATOR
 from certradar.domain.text import normalize_text
 
 
@@ -95,10 +95,7 @@ def _list_line_entries(synonyms: _Synonyms) -> Iterator[_Entry]:
     for entry in load_data_file("product_lines.toml")["lines"]:
         line = _ProductLine(**entry)
         brand = brands[line.brand]
-        models = [
-            Expansion(prefix, Substring(MODEL_SEPARATOR + normalize_text(prefix)))
-            for prefix in line.model_prefixes
-        ]
+        models = [Expansion(prefix, ModelSeries(prefix)) for prefix in line.model_prefixes]
         for subset in [*models, *map(synonyms.expand_category, line.categories)]:
             condition = require_all(brand.condition, subset.condition)
             yield line.names, Expansion(f"{brand.term} {subset.term}", condition)

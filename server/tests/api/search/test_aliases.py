@@ -44,6 +44,7 @@ def test_brand_alias_skips_a_company_with_a_similar_name(
 def test_product_line_needs_both_its_brand_and_its_model(find_values, create_certification, q):
     phone = create_certification(company_name="삼성전자(주)", model_name="SM-S938N")
     create_certification(company_name="삼성전자(주)", model_name="VR-SM-S938")
+    create_certification(company_name="삼성전자(주)", model_name="SMS-9380")
     create_certification(company_name="한빛전자", model_name="SM-S938")
 
     assert find_values("id", q) == [phone.id]
