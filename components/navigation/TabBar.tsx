@@ -7,6 +7,7 @@ import { RADII } from '@/constants/radii';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useBottomMargin } from '@/hooks/useBottomMargin';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { TabButton, type TabName } from './TabButton';
@@ -17,10 +18,12 @@ type Props = BottomTabBarProps & { badgedTab: TabName | null };
 export function TabBar({ state, navigation, badgedTab }: Props): ReactElement | null {
   const styles = useStyles();
   const keyboardHeight = useKeyboardHeight();
+  const bottomMargin = useBottomMargin();
   if (keyboardHeight > 0) return null;
 
   return (
     <BottomOverlay>
+      <View style={[styles.backdrop, { bottom: -bottomMargin }]} />
       <View accessibilityRole="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -41,6 +44,14 @@ export function TabBar({ state, navigation, badgedTab }: Props): ReactElement | 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides the strip of content that would show between the bar and the screen's edge.
+  backdrop: {
+    position: 'absolute',
+    top: SIZES.tabBar / 2,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.page,
+  },
   bar: {
     flexDirection: 'row',
     height: SIZES.tabBar,

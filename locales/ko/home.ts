@@ -42,6 +42,6 @@ export const homeMessages = {
   empty: {
     title: '아직 수집된 인증이 없어요',
     message: '첫 수집이 끝나면 여기에 보여드려요.',
-    refresh: '새로 고침',
+    refresh: '새로고침',
   },
 };
