@@ -1,5 +1,9 @@
 """Import runs: an agency's bulk file, given on the command line or uploaded."""
 
+from collections import deque
+from collections.abc import Iterable, Iterator
+from concurrent.futures import Future, ThreadPoolExecutor
+from itertools import accumulate
 from pathlib import Path
 
 from more_itertools import chunked
@@ -15,9 +19,12 @@ from certradar.database.run_locks import RunGroup, RunLock
 from certradar.database.sync_runs import create_import_run
 from certradar.domain.enums import RunKind
 from certradar.domain.periods import Clock, get_kst_date
+from certradar.domain.records import SourceRecord
 from certradar.sources.files.reader import RecallFile
 
 IMPORT_BATCH_SIZE = 20_000
+# Python builds the rows of one batch while PostgreSQL indexes and counts the others.
+CONCURRENT_BATCH_COUNT = 3
 IMPORT_LOCK = RunLock(RunGroup.IMPORT)
 
 
@@ -50,13 +57,28 @@ def store_scanned_file(recorder: RunRecorder, scan: FileScan) -> None:
 
 
 def _store_records(recorder: RunRecorder, scan: FileScan) -> None:
-    stored_count = 0
-    for batch in chunked(scan.read_selected_records(), IMPORT_BATCH_SIZE):
-        recorder.store_records(batch, RunKind.IMPORT)
-        stored_count += len(batch)
+    batches = chunked(scan.read_selected_records(), IMPORT_BATCH_SIZE)
+    for stored_count in accumulate(_store_batches(recorder, batches), initial=0):
         recorder.report_progress("Storing records", stored_count, len(scan.selected_row_indexes))
     with recorder.session_factory.begin() as session:
         analyze_tables(session)
+
+
+def _store_batches(recorder: RunRecorder, batches: Iterable[list[SourceRecord]]) -> Iterator[int]:
+    """Store several batches at a time, and yield the size of each once it is committed."""
+
+    def store_batch(batch: list[SourceRecord]) -> int:
+        recorder.store_records(batch, RunKind.IMPORT)
+        return len(batch)
+
+    # `executor.map` would read the whole file into memory first.
+    active_stores: deque[Future[int]] = deque()
+    with ThreadPoolExecutor(CONCURRENT_BATCH_COUNT) as executor:
+        for batch in batches:
+            if len(active_stores) == CONCURRENT_BATCH_COUNT:
+                yield active_stores.popleft().result()
+            active_stores.append(executor.submit(store_batch, batch))
+        yield from (store.result() for store in active_stores)
 
 
 def _store_recalls(recorder: RunRecorder, scan: FileScan) -> None:

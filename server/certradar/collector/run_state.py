@@ -81,7 +81,8 @@ class RunRecorder:
     def store_records(self, records: Sequence[SourceRecord], kind: RunKind) -> None:
         with self.session_factory.begin() as session:
             counts = store_records(session, records, kind=kind, now=self.clock())
-            add_counts(session.get_one(SyncRun, self.run_id), len(records), counts)
+            run = session.get_one(SyncRun, self.run_id, with_for_update=True)
+            add_counts(run, len(records), counts)
             # A backfill lasts for days, and searches are slower until the indexes are flushed.
             if kind is RunKind.BACKFILL:
                 flush_search_indexes(session)

@@ -17,7 +17,7 @@ from certradar.database.models import (
     RegisterSummary,
     StatShare,
 )
-from certradar.database.write_lock import acquire_write_lock, try_acquire_write_lock
+from certradar.database.write_locks import acquire_aggregate_lock, try_acquire_aggregate_lock
 from certradar.domain.count_deltas import CountDeltas, CountedRecord, DeltaCounter
 from certradar.domain.periods import get_kst_date
 from certradar.domain.stat_periods import list_reassigned_dates
@@ -30,19 +30,19 @@ def apply_record_changes(
     added: Sequence[CountedRecord],
     now: datetime,
 ) -> None:
-    """Update every aggregate after the certifications table has changed.
-
-    The caller holds the write lock, and called `refresh_stale_statistics` before the change.
-    """
-    today = get_kst_date(now)
+    """Update every aggregate after the certifications table has changed."""
+    acquire_aggregate_lock(session)
+    # The change is counted in the stored periods, which then move with all other records.
+    period_end_date = _get_period_end_date(session) or get_kst_date(now)
     deltas = CountDeltas()
-    deltas.remove_records(removed, today)
-    deltas.add_records(added, today)
+    deltas.remove_records(removed, period_end_date)
+    deltas.add_records(added, period_end_date)
     _add_counts(session, DailyStats, deltas.daily_stats, count_column="new_count")
     _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
     _add_counts(session, CompanyMonthly, deltas.company_monthly)
     _add_counts(session, CompanyShare, deltas.company_shares)
     _update_running_totals(session)
+    refresh_stale_statistics(session, now)
     refresh_companies(session, deltas.company_ids)
 
 
@@ -51,7 +51,7 @@ def refresh_stale_statistics(session: Session, now: datetime) -> None:
     today = get_kst_date(now)
     if _get_period_end_date(session) == today:
         return
-    acquire_write_lock(session)
+    acquire_aggregate_lock(session)
     # Read again: another transaction may have moved the periods while this one waited.
     period_end_date = _get_period_end_date(session) or today
     records = _list_counted_records(session, list_reassigned_dates(period_end_date, today))
@@ -65,11 +65,11 @@ def refresh_stale_statistics(session: Session, now: datetime) -> None:
 def try_refresh_statistics(session: Session, now: datetime) -> date:
     """Refresh unless a writer is active, and return the date on which the periods then end.
 
-    A rebuild holds the write lock for far longer than a request can wait.
+    A rebuild holds the aggregate lock for far longer than a request can wait.
     """
     today = get_kst_date(now)
     period_end_date = _get_period_end_date(session) or today
-    if period_end_date == today or not try_acquire_write_lock(session):
+    if period_end_date == today or not try_acquire_aggregate_lock(session):
         return period_end_date
     refresh_stale_statistics(session, now)
     return today

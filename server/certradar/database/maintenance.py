@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import delete, select, text
 from sqlalchemy.orm import Session
 
-from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
+from certradar.database.aggregates import apply_record_changes
 from certradar.database.certification_rows import build_stored_record
 from certradar.database.engine import SessionFactory, connect_with_autocommit
 from certradar.database.models import (
@@ -20,7 +20,7 @@ from certradar.database.models import (
     StatShare,
 )
 from certradar.database.storage import overwrite_records
-from certradar.database.write_lock import acquire_write_lock
+from certradar.database.write_locks import acquire_aggregate_lock, acquire_record_lock
 
 REBUILD_BATCH_SIZE = 10_000
 AGGREGATE_MODELS = (Company, CompanyMonthly, CompanyShare, DailyStats, RegisterSummary, StatShare)
@@ -44,10 +44,10 @@ def rebuild_records(session: Session, now: datetime) -> Iterator[int]:
 
     Readers see the old values until the caller commits.
     """
-    acquire_write_lock(session)
+    acquire_record_lock(session)
+    acquire_aggregate_lock(session)
     for model in AGGREGATE_MODELS:
         session.execute(delete(model))
-    refresh_stale_statistics(session, now)
     certifications = session.scalars(
         select(Certification)
         .order_by(Certification.cert_date, Certification.id)

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from certradar.database.models import Recall, RecallNumber
-from certradar.database.write_lock import acquire_write_lock
+from certradar.database.write_locks import acquire_record_lock
 from certradar.domain.cert_numbers import get_number_family
 from certradar.domain.recalls import build_recall_id, find_superseded_recall_ids
 from certradar.domain.records import SourceRecall, StoreCounts
@@ -15,7 +15,7 @@ from certradar.domain.records import SourceRecall, StoreCounts
 
 def store_recalls(session: Session, recalls: Sequence[SourceRecall]) -> StoreCounts:
     """Upsert `recalls`. Of a recall that both routes report, only the API's copy is kept."""
-    acquire_write_lock(session)
+    acquire_record_lock(session)
     stored_rows = {row.id: row for row in session.scalars(select(Recall))}
     incoming_recalls = {build_recall_id(recall): recall for recall in recalls}
     stored_recalls = {row.id: _build_source_recall(row) for row in stored_rows.values()}

@@ -7,7 +7,7 @@ from itertools import tee
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from certradar.database.aggregates import apply_record_changes, refresh_stale_statistics
+from certradar.database.aggregates import apply_record_changes
 from certradar.database.bulk import copy_rows, match_any, upsert_rows
 from certradar.database.certification_rows import (
     build_counted_record,
@@ -16,7 +16,7 @@ from certradar.database.certification_rows import (
 )
 from certradar.database.models import Certification
 from certradar.database.notifications import notify_new_records
-from certradar.database.write_lock import acquire_write_lock
+from certradar.database.write_locks import acquire_record_lock
 from certradar.domain.count_deltas import CountedRecord
 from certradar.domain.enums import RunKind
 from certradar.domain.ids import build_certification_id
@@ -28,8 +28,8 @@ def store_records(
     session: Session, records: Sequence[SourceRecord], *, kind: RunKind, now: datetime
 ) -> StoreCounts:
     """Upsert `records` on (source, cert_number). A number that repeats is counted once."""
-    acquire_write_lock(session)
-    refresh_stale_statistics(session, now)
+    # One import runs at a time, and no number occurs in two of its batches.
+    acquire_record_lock(session, is_shared=kind is RunKind.IMPORT)
     # The sort is stable, so the last record with the latest date remains for each number.
     incoming_records = {
         build_certification_id(record.source, record.cert_number): record
@@ -55,9 +55,9 @@ def store_records(
     removed = [build_counted_record(vars(certification)) for certification in changed_records]
     added = _insert_records(session, new_records)
     added += overwrite_records(session, changed_records.values())
+    _set_updated_at(session, unchanged_ids, now)
     if added:
         apply_record_changes(session, removed=removed, added=added, now=now)
-    _set_updated_at(session, unchanged_ids, now)
     notify_new_records(session, [stored.record for stored in new_records if stored.discovered_at])
     return StoreCounts(inserted=len(new_records), updated=len(changed_records) + len(unchanged_ids))
 

@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from certradar.database.write_lock import acquire_write_lock
+from certradar.database.write_locks import acquire_aggregate_lock
 from certradar.domain.enums import RunKind, Source
 from tests.builders import NOW, TODAY, build_record
 
@@ -77,7 +77,7 @@ def test_writer_that_is_active_at_kst_midnight_leaves_the_previous_periods_reada
     clock.now = NOW + timedelta(days=1)
 
     with session_factory.begin() as writer_session:
-        acquire_write_lock(writer_session)
+        acquire_aggregate_lock(writer_session)
         statistics = get_statistics(period="1m")
 
     assert (statistics["total"], statistics["dateTo"]) == (1, TODAY.isoformat())

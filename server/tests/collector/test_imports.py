@@ -60,6 +60,15 @@ def test_last_row_with_the_latest_date_wins_at_any_batch_size(
     assert (stored.model_name, stored.status) == ("B", Status.ACTIVE)
 
 
+def test_concurrent_batches_count_every_record_once(monkeypatch, import_lines, client):
+    monkeypatch.setattr(imports, "IMPORT_BATCH_SIZE", 1)
+
+    run = import_lines([build_certification_line(f"AB-{index}") for index in range(20)])
+
+    (company,) = client.get("/companies").json()["items"]
+    assert run.inserted == company["totalCount"] == client.get("/stats").json()["total"] == 20
+
+
 def test_file_with_a_fault_at_its_end_changes_nothing(import_lines, list_runs, list_cert_numbers):
     with pytest.raises(ImportFileError):
         import_lines([build_certification_line("AB-1"), 'AB-2,"unterminated'])
