@@ -1,5 +1,6 @@
 """Lists and counts the records that meet a condition."""
 
+from collections.abc import Mapping
 from datetime import date
 from functools import cached_property
 
@@ -15,12 +16,16 @@ from certradar.database.search.statements import (
     select_ids_by_window,
     select_match_date,
 )
-from certradar.domain.periods import ALL_DATES, DateRange
+from certradar.domain.periods import DateRange
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters, build_filter_query
-from certradar.domain.search.token_query import TokenQuery, build_token_query, intersect_queries
-from certradar.domain.search.windows import list_window_queries
+from certradar.domain.search.token_query import build_token_query, intersect_queries
+from certradar.domain.search.windows import (
+    get_probe_window_limit,
+    list_probe_window_queries,
+    list_window_queries,
+)
 
 
 class RecordFinder:
@@ -28,7 +33,7 @@ class RecordFinder:
 
     def __init__(self, session: Session) -> None:
         self._session = session
-        self._last_years: dict[Condition, int | None] = {}
+        self._match_dates: dict[Condition, date | None] = {}
 
     def list_records(
         self,
@@ -48,15 +53,20 @@ class RecordFinder:
         statement = select(func.count()).select_from(ids.subquery())
         return self._session.execute(statement, parameters).scalar_one()
 
-    def find_last_year(self, condition: Condition) -> int | None:
-        """Return the year of the newest match of `condition`, or None if it has no match."""
-        if condition not in self._last_years:
-            parameters = self._build_window_parameters(build_token_query(condition), ALL_DATES)
-            cert_date = self._session.scalar(select_match_date(condition), parameters)
-            self._last_years[condition] = cert_date.year if cert_date else None
-        return self._last_years[condition]
+    def find_date_limit(self, condition: Condition) -> date | None:
+        """Return a date shortly after the newest match of `condition`, or None if it has none."""
+        if condition not in self._match_dates:
+            parameters = {
+                "token_query": build_token_query(condition),
+                "window_queries": list_probe_window_queries(self._stored_range),
+            }
+            self._match_dates[condition] = self._session.scalar(
+                select_match_date(condition), parameters
+            )
+        match_date = self._match_dates[condition]
+        return get_probe_window_limit(match_date) if match_date else None
 
-    def _select_ids(self, selection: Selection) -> tuple[Select[str], dict[str, object]]:
+    def _select_ids(self, selection: Selection) -> tuple[Select[str], Mapping[str, object]]:
         filters = selection.filters
         if filters.discovered_after:
             return select_ids_by_discovery(selection), {}
@@ -65,17 +75,16 @@ class RecordFinder:
         )
         if token_query is None:
             return select_ids_by_date(selection), {}
-        if selection.after:
-            filters = filters.limit_dates(selection.after.cert_date)
-        parameters = self._build_window_parameters(token_query, filters.date_range)
+        window_queries = list_window_queries(self._get_searched_range(selection))
+        parameters = {"token_query": token_query, "window_queries": window_queries}
         return select_ids_by_window(selection), parameters
 
-    def _build_window_parameters(
-        self, token_query: TokenQuery, date_range: DateRange
-    ) -> dict[str, object]:
-        stored = self._stored_range
-        searched = DateRange(max(stored.start, date_range.start), min(stored.end, date_range.end))
-        return {"token_query": token_query, "window_queries": list_window_queries(searched)}
+    def _get_searched_range(self, selection: Selection) -> DateRange:
+        stored, requested = self._stored_range, selection.filters.date_range
+        cursor_date = selection.after.cert_date if selection.after else date.max
+        return DateRange(
+            max(stored.start, requested.start), min(stored.end, requested.end, cursor_date)
+        )
 
     @cached_property
     def _stored_range(self) -> DateRange:

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import date
 
 from sqlalchemy.orm import Session
 
@@ -12,7 +11,7 @@ from certradar.database.search.finder import RecordFinder
 from certradar.database.search.numbers import find_number_matches
 from certradar.database.search.pages import RecordPage, load_page
 from certradar.domain.cert_numbers import get_number_family
-from certradar.domain.search.conditions import ModelIn
+from certradar.domain.search.conditions import Condition, ModelIn
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters
 from certradar.domain.search.hangul import switch_keyboard_layout
@@ -35,11 +34,9 @@ class RecordSearch:
         self._finder = RecordFinder(session)
         self._numbers = find_number_matches(session, text)
         self.cert_number = next(iter(extract_numbers(text)), None)
+        # The filters play no part: on a day with no 전지, that word must not start to match 전진.
         self.query = relax_query(
-            parse_query(text, self._vocabulary),
-            self._vocabulary,
-            # Without the filters: on a day with no 전지, that word must not start to match 전진.
-            has_match=lambda condition: self._finder.find_last_year(condition) is not None,
+            parse_query(text, self._vocabulary), self._vocabulary, self._has_match
         )
 
     def load_page(self, sort: SearchSort, limit: int, cursor: str | None) -> RecordPage:
@@ -75,8 +72,10 @@ class RecordSearch:
         text = switch_keyboard_layout(self._text)
         if text is None or not self.query.words:
             return None
-        condition = parse_query(text, self._vocabulary).condition
-        return text if self._finder.count_records(condition, self._filters, limit=1) else None
+        query = parse_query(text, self._vocabulary)
+        if not query.words or not self._has_match(query.condition):
+            return None
+        return text if self._finder.count_records(query.condition, self._filters, limit=1) else None
 
     def list_unlinked_recalls(self) -> Sequence[Recall]:
         """Return the recalls of a typed number that has no record to show them on."""
@@ -92,5 +91,8 @@ class RecordSearch:
         if not self.query.words:
             return filters
         # The small windows then start at the newest match, which may be years old.
-        last_year = self._finder.find_last_year(self.query.condition)
-        return filters.limit_dates(date(last_year, 12, 31)) if last_year else None
+        date_limit = self._finder.find_date_limit(self.query.condition)
+        return filters.limit_dates(date_limit) if date_limit else None
+
+    def _has_match(self, condition: Condition) -> bool:
+        return self._finder.find_date_limit(condition) is not None

@@ -16,13 +16,16 @@ _VOWEL_STROKES = normalize_text("ㆍᆢ·‥")
 
 
 def expand_incomplete_words(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords | None:
-    """Require `words` with any ending that more keys can type. None unless they end in Hangul."""
+    """Require `words` with any ending that more keys can type.
+
+    Return None unless they end in Hangul, or when the last word is a known, hence complete, name.
+    """
     *complete_words, last_word = " ".join(words).rstrip(_VOWEL_STROKES + " ").split(" ")
     completions = [
         Completion(last_word[:-1] + text, syllables)
         for text, syllables in list_completions(last_word[-1:])
     ]
-    if not completions:
+    if not completions or last_word in vocabulary:
         return None
     start = expand_words(complete_words, vocabulary)
     ending, added_terms = require_any(*completions), start.added_terms

@@ -50,3 +50,13 @@ def test_invalid_cursor_is_rejected_by_name(client, path):
 
     assert response.status_code == 422
     assert response.json()["detail"][0]["loc"] == ["query", "cursor"]
+
+
+def test_newest_match_is_found_when_an_older_one_was_stored_first(
+    find_values, create_certification
+):
+    create_certification(model_name="AB-1", cert_date=date(2020, 1, 1))
+    create_certification(model_name="AB-1", cert_date=date(2021, 12, 31))
+    create_certification(model_name="CD-2", cert_date=date(2027, 1, 1))
+
+    assert find_values("certDate", "AB-1") == ["2021-12-31", "2020-01-01"]
