@@ -43,6 +43,10 @@ def drop_optional_words(words: Sequence[str]) -> tuple[str, ...]:
     return tuple(split_words(_OPTIONAL_WORD.sub(" ", " ".join(words))))
 
 
+def is_abbreviation(word: str, vocabulary: Vocabulary) -> bool:
+    return word in vocabulary and word.isascii() and len(word) <= MAX_ABBREVIATION_LENGTH
+
+
 def expand_words(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWords:
     """Require every word, as typed or by its meaning in `vocabulary`."""
     if len(words) > MAX_EXPANDED_WORD_COUNT:
@@ -69,7 +73,7 @@ def _expand_phrase(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWord
     if text in vocabulary:
         expansions = vocabulary[text]
         # LG must not find the derived model LH85WMFWLGC, or the manufacturer Digital Group.
-        if len(words) == 1 and text.isascii() and len(text) <= MAX_ABBREVIATION_LENGTH:
+        if len(words) == 1 and is_abbreviation(text, vocabulary):
             as_typed = Abbreviation(text)
         return ExpandedWords(
             require_any(as_typed, *(expansion.condition for expansion in expansions)),
