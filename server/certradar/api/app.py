@@ -26,7 +26,7 @@ from certradar.api.routes import (
 from certradar.api.routes.admin import AdminConfig, create_admin_router
 from certradar.api.schemas.common import ErrorReply
 from certradar.api.validation import handle_validation_error
-from certradar.database.engine import SessionFactory
+from certradar.database.engine import SessionFactory, get_database_url
 from certradar.domain.periods import Clock
 
 # The admin router sets its own limit for uploads.
@@ -76,9 +76,7 @@ def _add_routes(app: FastAPI, admin_config: AdminConfig | None) -> None:
 @asynccontextmanager
 async def _run_broadcaster(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    with context.session_factory() as session:
-        database_url = session.get_bind().engine.url
-    async with context.broadcaster.run_listener(database_url):
+    async with context.broadcaster.run_listener(get_database_url(context.session_factory)):
         yield
 
 

@@ -1,17 +1,21 @@
 """Import runs: an agency's bulk file, given on the command line or uploaded."""
 
-from collections import deque
-from collections.abc import Iterable, Iterator
-from concurrent.futures import Future, ThreadPoolExecutor
 from itertools import accumulate
 from pathlib import Path
 
+from joblib import Parallel, delayed
 from more_itertools import chunked
+from sqlalchemy import URL
 
 from certradar.collector.file_scan import FileScan, scan_file
 from certradar.collector.progress import ProgressCallback, ignore_progress
 from certradar.collector.run_state import RunRecorder, add_counts, claim_runs
-from certradar.database.engine import SessionFactory
+from certradar.database.engine import (
+    SessionFactory,
+    create_batch_engine,
+    create_session_factory,
+    get_database_url,
+)
 from certradar.database.maintenance import analyze_tables
 from certradar.database.models import SyncRun
 from certradar.database.recalls import store_recalls
@@ -22,9 +26,9 @@ from certradar.domain.periods import Clock, get_kst_date
 from certradar.domain.records import SourceRecord
 from certradar.sources.files.reader import RecallFile
 
-IMPORT_BATCH_SIZE = 20_000
-# Python builds the rows of one batch while PostgreSQL indexes and counts the others.
-CONCURRENT_BATCH_COUNT = 3
+IMPORT_BATCH_SIZE = 10_000
+# Batches update the aggregates one at a time, so more processes would only wait.
+MAX_PROCESS_COUNT = 3
 IMPORT_LOCK = RunLock(RunGroup.IMPORT)
 
 
@@ -41,11 +45,11 @@ def run_import(
             run_id = create_import_run(session, file_name=path.name, now=clock()).id
         recorder = RunRecorder(session_factory, clock, run_id, report_progress)
         with recorder.track_state():
-            store_scanned_file(recorder, scan)
+            store_scanned_file(recorder, scan, max_process_count=MAX_PROCESS_COUNT)
         return recorder.load_run()
 
 
-def store_scanned_file(recorder: RunRecorder, scan: FileScan) -> None:
+def store_scanned_file(recorder: RunRecorder, scan: FileScan, *, max_process_count: int) -> None:
     with recorder.update_run() as run:
         run.source = scan.file.source
         run.fetched += scan.superseded_row_count
@@ -53,32 +57,29 @@ def store_scanned_file(recorder: RunRecorder, scan: FileScan) -> None:
     if isinstance(scan.file, RecallFile):
         _store_recalls(recorder, scan)
     else:
-        _store_records(recorder, scan)
+        _store_records(recorder, scan, max_process_count)
 
 
-def _store_records(recorder: RunRecorder, scan: FileScan) -> None:
-    batches = chunked(scan.read_selected_records(), IMPORT_BATCH_SIZE)
-    for stored_count in accumulate(_store_batches(recorder, batches), initial=0):
-        recorder.report_progress("Storing records", stored_count, len(scan.selected_row_indexes))
+def _store_records(recorder: RunRecorder, scan: FileScan, max_process_count: int) -> None:
+    record_count = len(scan.selected_row_indexes)
+    database_url = get_database_url(recorder.session_factory)
+    # One process means the current one, so a file of one batch starts no other.
+    process_count = min(max_process_count, record_count // IMPORT_BATCH_SIZE + 1)
+    batch_sizes = Parallel(process_count, return_as="generator", batch_size=1)(
+        delayed(_store_batch)(database_url, recorder.clock, recorder.run_id, batch)
+        for batch in chunked(scan.read_selected_records(), IMPORT_BATCH_SIZE)
+    )
+    for stored_count in accumulate(batch_sizes, initial=0):
+        recorder.report_progress("Storing records", stored_count, record_count)
     with recorder.session_factory.begin() as session:
         analyze_tables(session)
 
 
-def _store_batches(recorder: RunRecorder, batches: Iterable[list[SourceRecord]]) -> Iterator[int]:
-    """Store several batches at a time, and yield the size of each once it is committed."""
-
-    def store_batch(batch: list[SourceRecord]) -> int:
-        recorder.store_records(batch, RunKind.IMPORT)
-        return len(batch)
-
-    # `executor.map` would read the whole file into memory first.
-    active_stores: deque[Future[int]] = deque()
-    with ThreadPoolExecutor(CONCURRENT_BATCH_COUNT) as executor:
-        for batch in batches:
-            if len(active_stores) == CONCURRENT_BATCH_COUNT:
-                yield active_stores.popleft().result()
-            active_stores.append(executor.submit(store_batch, batch))
-        yield from (store.result() for store in active_stores)
+def _store_batch(database_url: URL, clock: Clock, run_id: int, batch: list[SourceRecord]) -> int:
+    """The entry point of a storing process. Returns the size of `batch`."""
+    session_factory = create_session_factory(create_batch_engine(database_url))
+    RunRecorder(session_factory, clock, run_id).store_records(batch, RunKind.IMPORT)
+    return len(batch)
 
 
 def _store_recalls(recorder: RunRecorder, scan: FileScan) -> None:

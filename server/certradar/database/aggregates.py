@@ -18,7 +18,7 @@ from certradar.database.models import (
     StatShare,
 )
 from certradar.database.write_locks import acquire_aggregate_lock, try_acquire_aggregate_lock
-from certradar.domain.count_deltas import CountDeltas, CountedRecord, DeltaCounter
+from certradar.domain.count_deltas import CountDeltas, CountedRecord, DeltaCounter, count_changes
 from certradar.domain.periods import get_kst_date
 from certradar.domain.stat_periods import list_reassigned_dates
 
@@ -31,14 +31,15 @@ def apply_record_changes(
     now: datetime,
 ) -> None:
     """Update every aggregate after the certifications table has changed."""
+    today = get_kst_date(now)
+    deltas = count_changes(removed, added, today)
     acquire_aggregate_lock(session)
-    # The change is counted in the stored periods, which then move with all other records.
-    period_end_date = _get_period_end_date(session) or get_kst_date(now)
-    deltas = CountDeltas()
-    deltas.remove_records(removed, period_end_date)
-    deltas.add_records(added, period_end_date)
+    period_end_date = _get_period_end_date(session) or today
+    if period_end_date != today:
+        # The change is counted in the stored periods, which then move with all other records.
+        deltas = count_changes(removed, added, period_end_date)
     _add_counts(session, DailyStats, deltas.daily_stats, count_column="new_count")
-    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
+    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now.isoformat())
     _add_counts(session, CompanyMonthly, deltas.company_monthly)
     _add_counts(session, CompanyShare, deltas.company_shares)
     _update_running_totals(session)
@@ -58,7 +59,7 @@ def refresh_stale_statistics(session: Session, now: datetime) -> None:
     deltas = CountDeltas()
     deltas.remove_records(records, period_end_date)
     deltas.add_records(records, today)
-    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now)
+    _add_counts(session, StatShare, deltas.stat_shares, computed_at=now.isoformat())
     upsert_rows(session, RegisterSummary, [{"id": 1, "period_end_date": today}])
 
 

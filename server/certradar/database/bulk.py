@@ -6,7 +6,6 @@ from contextlib import closing
 from typing import Any
 
 import psycopg
-from psycopg.copy import QueuedLibpqWriter
 from sqlalchemy import ColumnElement, Select, Text, any_, cast, column, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.exc import DBAPIError
@@ -28,8 +27,7 @@ def copy_rows(session: Session, model: type[Base], rows: Iterable[Row]) -> None:
     statement = f"COPY {model.__tablename__} ({', '.join(names)}) FROM STDIN"
     cursor: Any = session.connection().connection.cursor()
     try:
-        # The queued writer sends from a thread, so an index merge does not stall `rows`.
-        with closing(cursor), cursor.copy(statement, writer=QueuedLibpqWriter(cursor)) as copy:
+        with closing(cursor), cursor.copy(statement) as copy:
             for row in rows:
                 copy.write_row([row[name] for name in names])
     except psycopg.Error as error:

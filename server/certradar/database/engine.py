@@ -36,6 +36,11 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
+def get_database_url(session_factory: SessionFactory) -> URL:
+    with session_factory() as session:
+        return session.get_bind().engine.url
+
+
 @contextmanager
 def connect_with_autocommit(session_factory: SessionFactory) -> Iterator[Connection]:
     with session_factory() as session:

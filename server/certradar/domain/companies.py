@@ -1,4 +1,7 @@
-"""Reduces the spellings of a company's name to one normalized name."""
+"""Reduces the spellings of a company's name to one normalized name.
+
+Patterns run with `concurrent=False`, for the reason given in `normalize_text`.
+"""
 
 import unicodedata
 from collections.abc import Iterable
@@ -67,7 +70,7 @@ def strip_branch(name: str) -> str:
     """Return `name` in NFKC, without the plant or branch that follows the company's own name."""
     spelling = " ".join(unicodedata.normalize("NFKC", name).split())
     for pattern in _BRANCH_PATTERNS:
-        candidate = pattern.sub("", spelling, count=1)
+        candidate = pattern.sub("", spelling, count=1, concurrent=False)
         if candidate != spelling and len(_normalize_spelling(candidate)) >= _MIN_NAME_LENGTH:
             spelling = candidate
     return spelling
@@ -81,7 +84,8 @@ def normalize_company_name(name: str) -> str:
 
 
 def _normalize_spelling(spelling: str) -> str:
-    text = _TRANSLATION_PATTERN.sub("", _LEADING_FORMS_PATTERN.sub("", spelling))
-    while legal_form := _TRAILING_FORM_PATTERN.search(text):
+    text = _LEADING_FORMS_PATTERN.sub("", spelling, concurrent=False)
+    text = _TRANSLATION_PATTERN.sub("", text, concurrent=False)
+    while legal_form := _TRAILING_FORM_PATTERN.search(text, concurrent=False):
         text = text[: legal_form.start()]
-    return _NON_ALPHANUMERIC_PATTERN.sub("", text.casefold())
+    return _NON_ALPHANUMERIC_PATTERN.sub("", text.casefold(), concurrent=False)

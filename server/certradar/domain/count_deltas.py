@@ -65,6 +65,15 @@ class CountDeltas:
             self.company_shares[record.company_id, *company_key] += delta
 
 
+def count_changes(
+    removed: Iterable[CountedRecord], added: Iterable[CountedRecord], today: date
+) -> CountDeltas:
+    deltas = CountDeltas()
+    deltas.remove_records(removed, today)
+    deltas.add_records(added, today)
+    return deltas
+
+
 def _list_stat_keys(record: CountedRecord) -> Iterator[tuple[StatScope, str]]:
     yield StatScope.CATEGORY, record.category
     yield StatScope.COUNTRY, record.country_of_origin or UNKNOWN_COUNTRY

@@ -11,4 +11,6 @@ _IGNORED_CHARACTERS = regex.compile(r"[\p{White_Space}\p{Dash}\p{Default_Ignorab
 @lru_cache(maxsize=2**16)
 def normalize_text(text: str) -> str:
     """Apply NFKC and case folding, then remove white space, dashes and zero-width characters."""
-    return _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).casefold())
+    folded_text = unicodedata.normalize("NFKC", text).casefold()
+    # By default `regex` releases the GIL, and each short match then costs a thread switch.
+    return _IGNORED_CHARACTERS.sub("", folded_text, concurrent=False)
