@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 const APP_PORT = 8181;
-const API_PORT = 8100;
+export const API_PORT = 8100;
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** Set `E2E_APP_URL` to use an app that is already running, such as that of `npm run dev`. */
@@ -12,7 +12,7 @@ export const API_URL = runningAppUrl
   ? (process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000')
   : `http://localhost:${API_PORT}`;
 
-const apiServer = {
+export const API_SERVER = {
   name: 'API',
   command: [
     'poetry -C server run python -m dev',
@@ -24,7 +24,7 @@ const apiServer = {
   gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
 };
 
-const appServer = {
+export const APP_SERVER = {
   name: 'App',
   command: `npm run serve:web -- --listen tcp://localhost:${APP_PORT}`,
   cwd: PROJECT_DIRECTORY,
@@ -33,4 +33,4 @@ const appServer = {
   timeout: 600_000,
 };
 
-export const WEB_SERVERS = runningAppUrl ? [] : [apiServer, appServer];
+export const WEB_SERVERS = runningAppUrl ? [] : [API_SERVER, APP_SERVER];
