@@ -2,7 +2,9 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+import time
+from collections import deque
+from collections.abc import AsyncIterator, Callable
 
 from fastapi import Request, status
 from fastapi.responses import JSONResponse
@@ -13,15 +15,19 @@ from certradar.database.engine import API_POOL_SIZE
 
 # One pooled connection stays free for health checks.
 MAX_ACTIVE_REQUEST_COUNT = API_POOL_SIZE - 1
-MAX_QUEUED_REQUEST_COUNT = 500
-QUEUE_TIMEOUT_SECONDS = 3.5
+MAX_ESTIMATED_WAIT_SECONDS = 4
+# What a process serves in that time. It limits a burst, which arrives before there is an estimate.
+MAX_QUEUED_REQUEST_COUNT = 350
+QUEUE_TIMEOUT_SECONDS = 4.5
+# Without it, clients that retry at once occupy the event loop, and the overload never ends.
+REJECTION_DELAY_SECONDS = 0.5
 RETRY_AFTER_SECONDS = 2
 
 logger = logging.getLogger(__name__)
 
 
 class OverloadError(Exception):
-    """The request queue is full, or a request waited in it for too long."""
+    """A request would wait, or has waited, in the queue for too long."""
 
 
 UNAVAILABLE_ERRORS = (OverloadError, OperationalError, PoolTimeoutError)
@@ -35,24 +41,50 @@ class RequestLimiter:
         max_active_count: int = MAX_ACTIVE_REQUEST_COUNT,
         max_queued_count: int = MAX_QUEUED_REQUEST_COUNT,
         queue_timeout_seconds: float = QUEUE_TIMEOUT_SECONDS,
+        get_time: Callable[[], float] = time.monotonic,
     ) -> None:
         self._active_slots = asyncio.Semaphore(max_active_count)
-        self._queue_slots = asyncio.Semaphore(max_queued_count)
+        self._max_queued_count = max_queued_count
         self._queue_timeout_seconds = queue_timeout_seconds
+        self._get_time = get_time
+        self._queued_count = 0
+        self._start_times = deque[float](maxlen=max_queued_count)  # Newest first.
 
     async def hold_slot(self) -> AsyncIterator[None]:
         """A route dependency. It is async, so a waiting request occupies no thread."""
-        if self._queue_slots.locked():
+        if not self._active_slots.locked():
+            # Start times measure throughput only while every slot is in use.
+            self._start_times.clear()
+        elif self._is_overloaded():
+            await asyncio.sleep(REJECTION_DELAY_SECONDS)
             raise OverloadError
-        try:
-            async with self._queue_slots, asyncio.timeout(self._queue_timeout_seconds):
-                await self._active_slots.acquire()
-        except TimeoutError:
-            raise OverloadError from None
+        await self._acquire_slot()
         try:
             yield
         finally:
             self._active_slots.release()
+
+    def _is_overloaded(self) -> bool:
+        return (
+            self._queued_count >= self._max_queued_count
+            or self._estimate_wait_seconds() > MAX_ESTIMATED_WAIT_SECONDS
+        )
+
+    def _estimate_wait_seconds(self) -> float:
+        """The next N requests take about as long to start as the last N did."""
+        index = min(self._queued_count, len(self._start_times) - 1)
+        return self._get_time() - self._start_times[index]
+
+    async def _acquire_slot(self) -> None:
+        self._queued_count += 1
+        try:
+            async with asyncio.timeout(self._queue_timeout_seconds):
+                await self._active_slots.acquire()
+        except TimeoutError:
+            raise OverloadError from None
+        finally:
+            self._queued_count -= 1
+        self._start_times.appendleft(self._get_time())
 
 
 async def handle_unavailable_error(request: Request, error: Exception) -> JSONResponse:

@@ -13,12 +13,41 @@ def anyio_backend():
     return "asyncio"
 
 
+@pytest.fixture(autouse=True)
+def disable_rejection_delay(monkeypatch):
+    monkeypatch.setattr("certradar.api.overload.REJECTION_DELAY_SECONDS", 0)
+
+
 def hold_slot(limiter):
     return asynccontextmanager(limiter.hold_slot)()
 
 
 async def run_request(limiter):
     async with hold_slot(limiter):
+        return "completed"
+
+
+class SimulatedServer:
+    """One slot, and a clock that only the requests advance."""
+
+    def __init__(self):
+        self.seconds = 0
+        self.limiter = RequestLimiter(max_active_count=1, get_time=lambda: self.seconds)
+
+    async def run_clients(self, client_count, request_seconds):
+        """Each client sends three requests in sequence. Returns the number of rejected clients."""
+        clients = [self.run_client(request_seconds) for _ in range(client_count)]
+        return (await asyncio.gather(*clients)).count("rejected")
+
+    async def run_client(self, request_seconds):
+        try:
+            for _ in range(3):
+                async with hold_slot(self.limiter):
+                    await asyncio.sleep(0)
+                    self.seconds += request_seconds
+                await asyncio.sleep(0)
+        except OverloadError:
+            return "rejected"
         return "completed"
 
 
@@ -51,6 +80,56 @@ async def test_full_queue_rejects_the_newest_request():
         await asyncio.sleep(0)
         with pytest.raises(OverloadError):
             await run_request(limiter)
+
+    assert await queued_request == "completed"
+
+
+@pytest.mark.anyio
+async def test_long_queue_with_a_wait_under_4_seconds_rejects_nothing():
+    server = SimulatedServer()
+
+    assert await server.run_clients(client_count=200, request_seconds=0.019) == 0
+
+
+@pytest.mark.anyio
+async def test_only_clients_that_would_wait_over_4_seconds_are_rejected():
+    server = SimulatedServer()
+
+    rejected_count = await server.run_clients(client_count=250, request_seconds=0.04)
+
+    assert rejected_count == pytest.approx(250 - 4 / 0.04, abs=2)
+
+
+@pytest.mark.anyio
+async def test_overload_that_has_ended_rejects_nothing():
+    server = SimulatedServer()
+    await server.run_clients(client_count=8, request_seconds=3)
+
+    assert await server.run_clients(client_count=200, request_seconds=0.01) == 0
+
+
+@pytest.mark.anyio
+async def test_request_is_not_queued_while_every_slot_is_stalled():
+    server = SimulatedServer()
+
+    async with hold_slot(server.limiter):
+        server.seconds += 5
+        request = asyncio.create_task(run_request(server.limiter))
+        await asyncio.sleep(0)
+
+    with pytest.raises(OverloadError):
+        await request
+
+
+@pytest.mark.anyio
+async def test_request_that_timed_out_leaves_the_queue():
+    limiter = RequestLimiter(max_active_count=1, max_queued_count=1, queue_timeout_seconds=0.5)
+
+    async with hold_slot(limiter):
+        with suppress(OverloadError):
+            await run_request(limiter)
+        queued_request = asyncio.create_task(run_request(limiter))
+        await asyncio.sleep(0)
 
     assert await queued_request == "completed"
 
