@@ -107,9 +107,9 @@ def test_location_counts_title_lines_and_line_breaks_in_cells(open_file):
     [
         (b"", "the file is empty"),
         (b"\xef\xbb\xbf\r\n", "the file is empty"),
-        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "binary Excel workbook; save it as CSV"),
-        (b"PK\x03\x04\x14\x00", r"binary workbook \(.xlsx, .ods\) or a ZIP archive"),
-        (gzip.compress(HEADER.encode(), mtime=0), "compressed; decompress it"),
+        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "x-ole-storage, .* Excel workbook as CSV"),
+        (b"PK\x03\x04\x14\x00", "is application/zip, not text"),
+        (gzip.compress(HEADER.encode(), mtime=0), "is application/gzip, .* extract a compressed"),
         (b"\x89PNG\r\n\x1a\n\xff\xff\x00\x00", "not text in UTF-8, UTF-16 or CP949"),
         (b"name,price\nfan,100\n", "no header of a supported file .* first row is 'name,price'"),
         (b'{"certNum": "A-1"}', "no header of a supported file"),
