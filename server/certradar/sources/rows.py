@@ -1,6 +1,5 @@
 """The row that every parser produces, and its validation as a certification."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 
@@ -17,12 +16,12 @@ class InvalidValueError(ValueError):
     """One value makes its row unusable."""
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class RawRow:
     """Unvalidated text, keyed by the field names of `SourceRecord` or `SourceRecall`."""
 
     location: str
-    values: Mapping[str, str]
+    values: dict[str, str]
 
     def get_raw_text(self, field_name: str) -> str:
         return self.values.get(field_name, "")

@@ -20,7 +20,7 @@ class _ImportFile:
     path: Path
     source: Source
     row_count: int
-    dates_by_text: Mapping[str, date]
+    iso_dates_by_text: Mapping[str, str]
     today: date
 
     def _read_rows(self) -> Iterator[RawRow | RejectedRow]:
@@ -28,11 +28,10 @@ class _ImportFile:
         with open_table(self.path) as table:
             field_name = table.file_format.date_field_name
             for row in table.rows:
-                if isinstance(row, RawRow) and row.values[field_name] in self.dates_by_text:
-                    day = self.dates_by_text[row.values[field_name]]
-                    yield RawRow(row.location, {**row.values, field_name: day.isoformat()})
-                else:
-                    yield row
+                if isinstance(row, RawRow):
+                    date_text = row.values[field_name]
+                    row.values[field_name] = self.iso_dates_by_text.get(date_text, date_text)
+                yield row
 
 
 class RecordFile(_ImportFile):
@@ -65,11 +64,12 @@ def open_import_file(path: Path, today: date) -> RecordFile | RecallFile:
             if isinstance(row, RawRow):
                 date_text = row.values[file_format.date_field_name]
                 locations_by_date_text.setdefault(date_text, row.location)
+    dates_by_text = resolve_dates(locations_by_date_text, today)
     file_type = RecallFile if file_format is KC_RECALLS else RecordFile
     return file_type(
         path=path,
         source=file_format.source,
         row_count=row_count,
-        dates_by_text=resolve_dates(locations_by_date_text, today),
+        iso_dates_by_text={text: day.isoformat() for text, day in dates_by_text.items()},
         today=today,
     )
