@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 
 import regex
 
@@ -17,11 +18,11 @@ _HTML_TAG = re.compile(r"</?[A-Za-z]+(?:\s+[A-Za-z-]+=[^<>]*)?>")
 
 
 def clean_text(text: str) -> str | None:
-    """Return `text` as one trimmed line, or None when it stands for a missing value."""
+    """Return `text` as one trimmed line in NFC, or None when it stands for a missing value."""
     line = " ".join(text.split())
     if not line.isprintable():
         line = " ".join(_UNPRINTABLE_CHARACTERS.sub("", line).split())
-    return None if line in _MISSING_VALUES else line
+    return None if line in _MISSING_VALUES else unicodedata.normalize("NFC", line)
 
 
 def clean_description(markup: str) -> str | None:

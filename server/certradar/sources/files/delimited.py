@@ -43,6 +43,7 @@ def _find_header(leading_text: str) -> tuple[int, str, int]:
     lines = leading_text.split("\n")[:MAX_HEADER_ROW_NUMBER]
     for line_index, line in enumerate(lines):
         for delimiter in _DELIMITERS:
-            if header := match_header(line.replace('"', "").split(delimiter)):
+            cells = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
+            if header := match_header(cells):
                 return line_index, delimiter, len(header.column_names)
     raise build_unknown_header_error(lines)

@@ -1,4 +1,5 @@
 import gzip
+import unicodedata
 
 import pytest
 
@@ -53,6 +54,8 @@ def test_row_count_includes_rejected_rows_but_not_blank_ones(open_file):
         pytest.param(f"\n{HEADER}\n\n,,,,,,,,,\n{ROW}\n \n", id="blank rows"),
         pytest.param(f",{HEADER},,\n,{ROW},,\n", id="blank columns"),
         pytest.param(f"메모,{HEADER}\n확인,{ROW}\n", id="added column"),
+        pytest.param(f'"메모, 비고",{HEADER}\n확인,{ROW}', id="comma in a column name"),
+        pytest.param(unicodedata.normalize("NFD", f"{HEADER}\n{ROW}\n"), id="decomposed Hangul"),
         pytest.param(f"{HEADER}\r{ROW}\r", id="CR line ends"),
         pytest.param(f"{HEADER}\n{ROW}", id="no final line break"),
         pytest.param(f"{HEADER}\n{ROW.rstrip(',')}\n", id="no empty last cell"),
