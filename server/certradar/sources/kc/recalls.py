@@ -18,8 +18,10 @@ _RECALL_TYPES = {
 }
 _REMEDY_TERM = re.compile("교환|수거|수리|환불|환급|파기|제조유통금지|개선조치|기타")
 # Older notices use the hazard field for accident reports. "None" there does not mean "no hazard".
+# The words are listed, so that a text which also names a hazard does not match.
 _NO_ACCIDENT_REPORTED = re.compile(
-    r"(.{0,15}(사고|사례|내용|해당|현재까진) ?)?(없음|없슴|없습니다|발생하지 않았습니다)\.?"
+    r"(현재까[지진]|국[내외]|해당|제품|의한|관련|보고된|사고|피해|사례|내용|및|[에서는의/\s])*"
+    r"(없음|없슴|없습니다|(발생하|보고되)지 ?않았(음|습니다))\.?"
 )
 
 

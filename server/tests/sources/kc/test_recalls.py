@@ -11,13 +11,28 @@ def validate_row(**values):
 
 
 @pytest.mark.parametrize(
-    "text", ["없음\r\n", "해당없음", "현재까지 사고사례 없음.", "현재까진 발생하지 않았습니다."]
+    "text",
+    [
+        "없음\r\n",
+        "해당없음",
+        "현재까지 사고사례 없음.",
+        "현재까진 발생하지 않았습니다.",
+        "현재까지 국내/국외에서의 사고 및 피해 사례는 보고되지 않았습니다.",
+    ],
 )
 def test_statement_that_no_accident_was_reported_is_not_a_hazard(text):
     assert validate_row(hazard=text).hazard is None
 
 
-@pytest.mark.parametrize("text", ["사고사례는 없으나 화상의 위험이 있음", "과열 방지 장치 없음"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "사고사례는 없으나 화상의 위험이 있음",
+        "과열 방지 장치 없음",
+        "화상 위험, 사고사례 없음",
+        "경고 표시 내용 없음",
+    ],
+)
 def test_hazard_with_a_negation_is_kept(text):
     assert validate_row(hazard=text).hazard == text
 
