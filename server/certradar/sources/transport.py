@@ -11,7 +11,7 @@ from certradar.sources.errors import SourceFormatError, SourceRefusedError, Sour
 
 USER_AGENT = "CertRadar/1.0 (collects public KC and RRA certification records)"
 # The largest expected reply is KC's recall list, 6 MB. KC's whole register is 748 MB.
-MAX_REPLY_BYTES = 32_000_000
+MAX_REPLY_BYTE_COUNT = 32_000_000
 _REFUSAL_STATUS_CODES = frozenset({400, 401, 403, 429})
 
 
@@ -64,9 +64,9 @@ class AgencyTransport:
             body = bytearray()
             for chunk in response.iter_bytes():
                 body += chunk
-                if len(body) > MAX_REPLY_BYTES:
+                if len(body) > MAX_REPLY_BYTE_COUNT:
                     raise SourceFormatError(
-                        f"{self.source} {path} reply is larger than {MAX_REPLY_BYTES:,} bytes"
+                        f"{self.source} {path} reply is larger than {MAX_REPLY_BYTE_COUNT:,} bytes"
                     )
                 if time.monotonic() > deadline:
                     raise TimeoutError

@@ -11,7 +11,7 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from certradar.domain.enums import RecordOrigin, Source
-from certradar.domain.periods import DateRange
+from certradar.domain.periods import ALL_DATES
 from certradar.sources.errors import ImportFileError, SourceError
 from certradar.sources.files.dates import resolve_dates
 from certradar.sources.kc import parsers as kc_parsers
@@ -22,8 +22,6 @@ from dev.stand_in.register import Entry
 from dev.stand_in.rra_pages import render_csv, render_detail_page
 from tests.builders import TODAY, build_record
 from tests.sources.saved_files import read_saved_bytes
-
-ALL_DATES = DateRange(date.min, date.max)
 
 # Each example overwrites the one file that `open_file` uses.
 allow_shared_file = settings(suppress_health_check=[HealthCheck.function_scoped_fixture])

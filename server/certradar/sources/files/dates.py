@@ -28,21 +28,23 @@ def resolve_dates(locations_by_text: Mapping[str, str], today: date) -> dict[str
     A text that is no possible date is left out. Raises `ImportFileError` when no order fits
     every date, or when several fit and disagree.
     """
-    readings = [_parse_dates(locations_by_text, order, today) for order in _PATTERNS_BY_ORDER]
-    best_reading = max(readings, key=len)
-    tied_readings = [reading for reading in readings if reading.keys() == best_reading.keys()]
+    candidates = [_parse_dates(locations_by_text, order, today) for order in _PATTERNS_BY_ORDER]
+    best_candidate = max(candidates, key=len)
+    tied_candidates = [
+        candidate for candidate in candidates if candidate.keys() == best_candidate.keys()
+    ]
     for text, location in locations_by_text.items():
         subject = f"the date {text!r} in {location}"
-        if text not in best_reading and any(text in reading for reading in readings):
+        if text not in best_candidate and any(text in candidate for candidate in candidates):
             raise ImportFileError(f"{subject} is in another order than the other dates; {_ADVICE}")
-        days = sorted({str(reading[text]) for reading in tied_readings if text in reading})
+        days = sorted({str(candidate[text]) for candidate in tied_candidates if text in candidate})
         if len(days) > 1:
             raise ImportFileError(f"{subject} is ambiguous ({' or '.join(days)}); {_ADVICE}")
-    return best_reading
+    return best_candidate
 
 
 def _parse_dates(texts: Iterable[str], order: str, today: date) -> dict[str, date]:
-    # A reading in an impossible year is no evidence: "31/07/20" is not a day in 2031.
+    # A date in an impossible year does not count for `order`: "31/07/20" is not a day in 2031.
     return {
         text: day
         for text in texts

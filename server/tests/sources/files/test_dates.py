@@ -41,18 +41,18 @@ def test_unambiguous_spelling_needs_no_other_date(text):
         ("21-07-02", "21-07-30"),
     ],
 )
-def test_another_date_in_the_file_settles_the_order(text, other_text):
+def test_another_date_in_the_file_determines_the_order(text, other_text):
     assert resolve_texts(text, other_text)[text] == date(2021, 7, 2)
 
 
-def test_order_that_no_date_settles_is_an_error():
+def test_order_that_no_date_determines_is_an_error():
     expected_message = r"'7/2/2021' in line 3 is ambiguous \(2021-02-07 or 2021-07-02\)"
 
     with pytest.raises(ImportFileError, match=expected_message):
         resolve_texts("3/3/2021", "7/2/2021")
 
 
-def test_future_reading_does_not_settle_the_order_of_day_and_month():
+def test_future_candidate_does_not_determine_the_order_of_day_and_month():
     with pytest.raises(ImportFileError, match="is ambiguous"):
         resolve_texts("7/2/2021", "1/5/2027")
 
