@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/dates';
+import { pressButton, selectSegment } from '@/test/actions';
 import { buildCertification } from '@/test/builders/certification';
 import { TODAY } from '@/test/clock';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { createSearchHandler } from '@/test/fakeSearch';
 import { renderApp } from '@/test/renderApp';
-import { pressButton, selectSegment } from '@/test/searchActions';
 
 it('shows the empty state when no record is both from RRA and within 1 month', async () => {
   const searchCertifications = createSearchHandler([

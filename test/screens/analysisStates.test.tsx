@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { pressButton } from '@/test/actions';
 import { setAppState } from '@/test/device';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { pressButton } from '@/test/searchActions';
 
 async function returnFromBackground() {
   await setAppState('background');

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCompany } from '@/test/builders/company';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { getSearchField, pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { getSearchField, searchFor } from '@/test/searchActions';
 
 /** `pages` holds the companies of each page; a search keeps those whose name contains the text. */
 async function renderCompanyList(...pages) {

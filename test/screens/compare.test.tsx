@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { pressButton, pressElement } from '@/test/actions';
 import {
   buildCompanies,
   buildCompany,
@@ -11,7 +12,7 @@ import { dragChart } from '@/test/charts';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { advanceTime, renderApp } from '@/test/renderApp';
 import { seedSavedCompany } from '@/test/savedItems';
-import { pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 const ALPHA = buildCompany({ id: 'alpha', name: 'Alpha' });
 const BETA = buildCompany({ id: 'beta', name: 'Beta' });

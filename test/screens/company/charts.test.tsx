@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/test/actions';
 import { buildMonthlyCounts } from '@/test/builders/company';
 import { dragChart, layOutChart, tapChart } from '@/test/charts';
-import { pressButton } from '@/test/searchActions';
 
 import { renderCompany } from './renderCompany';
 

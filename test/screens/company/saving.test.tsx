@@ -3,13 +3,13 @@ import { screen, within } from '@testing-library/react-native';
 import { ApiError } from '@/integrations/api/apiError';
 import { syncServerClock } from '@/integrations/api/serverClock';
 import { useSavedCompaniesStore } from '@/stores/savedCompaniesStore';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertification, buildCertifications } from '@/test/builders/certification';
 import { buildCompanies, buildCompany } from '@/test/builders/company';
 import { buildSearchPage } from '@/test/builders/search';
 import { NOW, subtractHours } from '@/test/clock';
 import { advanceTime } from '@/test/renderApp';
 import { seedSavedCompany } from '@/test/savedItems';
-import { pressButton, pressElement } from '@/test/searchActions';
 
 import { renderCompany } from './renderCompany';
 

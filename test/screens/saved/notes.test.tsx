@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressButton } from '@/test/actions';
+import { renderApp } from '@/test/renderApp';
 import { seedSavedRecord } from '@/test/savedItems';
 
 async function openNoteSheet({ note = '', draft = note } = {}) {
@@ -8,11 +9,6 @@ async function openNoteSheet({ note = '', draft = note } = {}) {
   await renderApp({ initialUrl: '/saved' });
   fireEvent.press(screen.getByTestId('record-row'));
   fireEvent.changeText(await screen.findByLabelText('Note'), draft);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 it("opens with the record's note when its row is tapped", async () => {

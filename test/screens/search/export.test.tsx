@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { ApiError } from '@/integrations/api/apiError';
 import { clearLocalData } from '@/stores/localData';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertifications } from '@/test/builders/certification';
 import { buildSearchPage } from '@/test/builders/search';
 import { setNetworkConnected } from '@/test/device';
@@ -11,7 +12,7 @@ import { createFakeApiClient } from '@/test/fakeApiClient';
 import { createPagingHandler } from '@/test/fakeSearch';
 import { advanceTime, renderApp } from '@/test/renderApp';
 import { seedSavedRecord } from '@/test/savedItems';
-import { pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openSearch } from '@/components/navigation/searchLinks';
 import { addRecentSearch } from '@/stores/recentSearchesStore';
+import { pressButton, pressElement, selectSegment } from '@/test/actions';
 import { buildCertification } from '@/test/builders/certification';
 import { buildSearch } from '@/test/builders/search';
-import { pressButton, pressElement, searchFor, selectSegment } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

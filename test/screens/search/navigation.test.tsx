@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { focusSearch, openResults, openSearch } from '@/components/navigation/searchLinks';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertifications } from '@/test/builders/certification';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { getSearchField, pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { getSearchField, searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

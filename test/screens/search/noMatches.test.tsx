@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { addRecentSearch } from '@/stores/recentSearchesStore';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertification, buildRecall } from '@/test/builders/certification';
 import { buildCompany } from '@/test/builders/company';
 import { buildSearch } from '@/test/builders/search';
-import { getSearchField, pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { getSearchField, searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

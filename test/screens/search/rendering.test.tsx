@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { RecordRow } from '@/components/records/RecordRow';
+import { pressButton, scrollToEnd } from '@/test/actions';
 import { buildCertifications } from '@/test/builders/certification';
 import { createPagingHandler } from '@/test/fakeSearch';
 import { advanceTime } from '@/test/renderApp';
-import { pressButton, scrollToEnd, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { renderSearch, renderSearchWithPage } from './renderSearch';
 

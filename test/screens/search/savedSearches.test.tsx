@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/integrations/api/apiError';
 import { useSavedSearchesStore } from '@/stores/savedSearchesStore';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertification } from '@/test/builders/certification';
 import { buildSearch, buildSearchCount, buildSearchPage } from '@/test/builders/search';
 import { NOW, subtractHours } from '@/test/clock';
-import { pressButton, pressElement, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

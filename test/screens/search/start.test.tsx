@@ -3,18 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { clearLocalData } from '@/stores/localData';
 import { addRecentSearch } from '@/stores/recentSearchesStore';
 import { saveSearch } from '@/stores/savedSearchesStore';
+import { pressButton, pressElement } from '@/test/actions';
 import { buildCertification } from '@/test/builders/certification';
 import { buildSearch } from '@/test/builders/search';
 import { advanceTime } from '@/test/renderApp';
-import {
-  DEBOUNCE_MS,
-  getSearchField,
-  pressButton,
-  pressElement,
-  searchFor,
-  submitText,
-  typeText,
-} from '@/test/searchActions';
+import { DEBOUNCE_MS, getSearchField, searchFor, submitText, typeText } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, scrollToEnd } from '@/test/actions';
 import { buildCertifications } from '@/test/builders/certification';
 import { buildSearchCount, buildSearchPage } from '@/test/builders/search';
 import { setAppState, setNetworkConnected } from '@/test/device';
 import { createPagingHandler } from '@/test/fakeSearch';
 import { advanceTime } from '@/test/renderApp';
-import { getSearchField, pressButton, scrollToEnd, searchFor } from '@/test/searchActions';
+import { getSearchField, searchFor } from '@/test/searchActions';
 
 import { renderSearch, renderSearchWithPage } from './renderSearch';
 

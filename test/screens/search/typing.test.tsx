@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { addRecentSearch } from '@/stores/recentSearchesStore';
+import { pressButton } from '@/test/actions';
 import { buildCertification } from '@/test/builders/certification';
 import { buildSearch, buildSearchPage } from '@/test/builders/search';
 import { advanceTime } from '@/test/renderApp';
-import {
-  DEBOUNCE_MS,
-  getSearchField,
-  pressButton,
-  searchFor,
-  submitText,
-  typeText,
-} from '@/test/searchActions';
+import { DEBOUNCE_MS, getSearchField, searchFor, submitText, typeText } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressElement, selectSegment } from '@/test/actions';
 import { buildRankedCompany } from '@/test/builders/stats';
 import { advanceTime } from '@/test/renderApp';
-import { pressButton, pressElement, selectSegment } from '@/test/searchActions';
 
 import { renderStatistics } from './renderStatistics';
 

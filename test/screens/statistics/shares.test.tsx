@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, selectSegment } from '@/test/actions';
 import { buildSlice } from '@/test/builders/stats';
 import { dragDonut, tapDonut } from '@/test/charts';
-import { pressButton, selectSegment } from '@/test/searchActions';
 
 import { renderStatistics } from './renderStatistics';
 

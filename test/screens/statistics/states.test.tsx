@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressElement } from '@/test/actions';
 import { advanceTime } from '@/test/renderApp';
-import { pressButton, pressElement } from '@/test/searchActions';
 
 import { renderStatistics } from './renderStatistics';
 

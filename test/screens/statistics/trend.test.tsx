@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressElement, selectSegment } from '@/test/actions';
 import { tapChart } from '@/test/charts';
-import { pressButton, pressElement, selectSegment } from '@/test/searchActions';
 
 import { renderStatistics } from './renderStatistics';
 
