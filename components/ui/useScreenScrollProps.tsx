@@ -1,11 +1,11 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useColors } from '@/contexts/ThemeContext';
 import { useBottomMargin } from '@/hooks/useBottomMargin';
+import { useIsInsideTabs } from '@/hooks/useIsInsideTabs';
 
 /** Enables pull to refresh; the indicator shows until the promise settles. */
 export type RefreshHandler = () => Promise<unknown>;
@@ -14,7 +14,7 @@ export type RefreshHandler = () => Promise<unknown>;
 export function useScreenScrollProps(onRefresh?: RefreshHandler): ScrollViewProps {
   const colors = useColors();
   const bottomMargin = useBottomMargin();
-  const isInsideTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = useIsInsideTabs();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   return {

@@ -110,8 +110,3 @@ defineScene('detail-error', async ({ page, messages }) => {
   await page.goto(`/certifications/${PHONE.id}`);
   await page.getByRole('heading', { name: messages.common.errors.server.title }).waitFor();
 });
-
-defineScene('not-found', async ({ page, messages }) => {
-  await page.goto('/unknown-route');
-  await page.getByText(messages.common.errors.notFound.title).waitFor();
-});

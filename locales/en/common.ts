@@ -90,7 +90,7 @@ export const commonMessages: Messages['common'] = {
     },
     render: {
       title: 'Could not show this screen',
-      message: 'Your saved items are unaffected. Try again.',
+      message: 'Your saved items are unaffected.',
     },
   },
   goHome: 'Go to Home',

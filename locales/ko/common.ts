@@ -87,7 +87,7 @@ export const commonMessages = {
     },
     render: {
       title: '화면을 표시하지 못했어요',
-      message: '저장한 항목은 그대로 있어요. 다시 시도해 주세요.',
+      message: '저장한 항목은 그대로 있어요.',
     },
   },
   goHome: '홈으로 가기',
