@@ -71,6 +71,7 @@ export default function CompanyScreen(): ReactElement {
         records={query.data?.records ?? []}
         getRowOptions={(record) => ({
           isNew: previousVisit && isUnseenRecord(record, previousVisit),
+          hasCompanyLink: false,
         })}
         header={header}
         footer={<PagedListFooter query={query} />}

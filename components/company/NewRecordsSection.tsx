@@ -17,7 +17,10 @@ export function NewRecordsSection({ records }: { records: CertificationItem[] })
       collapsedCount={COLLAPSED_COUNT}
       renderItems={(visibleRecords) => (
         <View testID="new-records">
-          <RecordCard records={visibleRecords} getRowOptions={() => ({ isNew: true })} />
+          <RecordCard
+            records={visibleRecords}
+            getRowOptions={() => ({ isNew: true, hasCompanyLink: false })}
+          />
         </View>
       )}
     />

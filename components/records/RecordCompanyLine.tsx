@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openCompany } from '@/components/navigation/links';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { SourceBadge } from '@/components/ui/SourceBadge';
-import { Text } from '@/components/ui/Text';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { TEXT_VARIANTS } from '@/constants/typography';
@@ -22,32 +20,39 @@ const HIT_SLOP = {
   right: SPACING.sm,
 };
 
-type Props = { record: CertificationItem; ranges?: readonly TextRange[] };
+type Props = {
+  record: CertificationItem;
+  ranges?: readonly TextRange[];
+  /** Without it, the name is plain text. */
+  onPress?: () => void;
+};
 
-export function RecordCompanyLine({ record, ranges }: Props): ReactElement {
+export function RecordCompanyLine({ record, ranges, onPress }: Props): ReactElement {
   const messages = useMessages();
-  const { companyId, companyName } = record;
+  const name = (
+    <HighlightedText
+      variant="small"
+      numberOfLines={1}
+      text={record.companyName ?? messages.common.unknownCompany}
+      ranges={ranges}
+      style={styles.name}
+    />
+  );
   return (
     <View style={styles.line}>
       <SourceBadge source={record.source} />
-      {companyId && companyName ? (
+      {onPress ? (
         <Pressable
           accessibilityRole="link"
           hitSlop={HIT_SLOP}
-          onPress={() => openCompany(companyId)}
+          onPress={onPress}
           style={styles.link}
         >
-          <HighlightedText
-            variant="small"
-            numberOfLines={1}
-            text={companyName}
-            ranges={ranges}
-            style={styles.name}
-          />
+          {name}
           <Icon name="chevron-forward" size="xs" />
         </Pressable>
       ) : (
-        <Text variant="small">{messages.common.unknownCompany}</Text>
+        name
       )}
     </View>
   );

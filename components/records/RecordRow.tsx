@@ -27,6 +27,8 @@ export type RecordRowOptions = {
   matchedField?: { label: string; text: string; ranges: readonly TextRange[] } | null;
   isNew?: boolean;
   badge?: BadgeProps;
+  /** False on the company's own screen, where the link would lead nowhere. */
+  hasCompanyLink?: boolean;
 };
 
 type Props = RecordRowOptions & {
@@ -44,6 +46,7 @@ export function RecordRow({
   matchedField,
   isNew,
   badge,
+  hasCompanyLink = true,
   onPress,
   gestureAction,
   footer,
@@ -55,9 +58,10 @@ export function RecordRow({
   const { companyId } = record;
   const subtitle = getRecordSubtitle(record);
   // A screen reader treats the row as one element, which hides the nested company link.
-  const companyAction = companyId
-    ? { label: common.openCompany, onPress: () => openCompany(companyId) }
-    : undefined;
+  const companyAction =
+    hasCompanyLink && companyId
+      ? { label: common.openCompany, onPress: () => openCompany(companyId) }
+      : undefined;
 
   return (
     <Pressable
@@ -99,7 +103,11 @@ export function RecordRow({
         {matchedField && (
           <HighlightedText variant="small" color="textBody" numberOfLines={1} {...matchedField} />
         )}
-        <RecordCompanyLine record={record} ranges={highlights?.companyName} />
+        <RecordCompanyLine
+          record={record}
+          ranges={highlights?.companyName}
+          onPress={companyAction?.onPress}
+        />
         {footer}
       </View>
     </Pressable>

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { pressButton, pressElement, scrollToEnd } from '@/test/actions';
 import { buildCertification, buildCertifications } from '@/test/builders/certification';
 import { buildCompany } from '@/test/builders/company';
 import { buildSearchPage } from '@/test/builders/search';
@@ -7,7 +8,7 @@ import { buildSlice } from '@/test/builders/stats';
 import { setAppState } from '@/test/device';
 import { createPagingHandler } from '@/test/fakeSearch';
 import { advanceTime } from '@/test/renderApp';
-import { pressButton, scrollToEnd, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { renderCompany } from './renderCompany';
 
@@ -90,6 +91,15 @@ describe('records', () => {
   };
   const searchCertifications = () =>
     buildSearchPage({ items: [buildCertification({ id: 'older', modelName: 'OLDER' })] });
+
+  it("opens a record from the company's own name in its row", async () => {
+    const record = buildCertification({ id: 'charger', companyName: '한빛전자(주)창원공장' });
+    await renderCompany({ records: { items: [record], nextCursor: null } });
+
+    await pressElement(screen.getByText('한빛전자(주)창원공장'));
+
+    expect(screen).toHavePathname('/certifications/charger');
+  });
 
   it('continues from the cursor of the first page', async () => {
     const apiClient = await renderCompany({ records: firstPage });
