@@ -30,7 +30,7 @@ export default function SavedScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={messages.common.tabs.saved}>
-        {counts.records > 0 && <ExportButton />}
+        {segment === 'records' && counts.records > 0 && <ExportButton />}
       </ScreenHeader>
       <View style={styles.segments}>
         <Segments

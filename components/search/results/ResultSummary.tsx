@@ -19,6 +19,8 @@ export function ResultSummary({ count, isOutdated, exportCsv, isExporting }: Pro
   const messages = useMessages();
   const { setSort } = useSearchActions();
   const sort = useSearchState((state) => state.sort);
+  // Without a query, both sorts give the same order.
+  const hasQuery = useSearchState((state) => state.search.query !== '');
 
   return (
     <View style={styles.summary}>
@@ -26,7 +28,7 @@ export function ResultSummary({ count, isOutdated, exportCsv, isExporting }: Pro
       <Text aria-live="polite" weight="bold" color="textStrong" style={styles.count}>
         {count && !isOutdated && messages.search.results.count(count)}
       </Text>
-      <SortSwitch value={sort} onChange={setSort} />
+      {hasQuery && <SortSwitch value={sort} onChange={setSort} />}
       <View style={styles.exportButton}>
         {isExporting ? (
           <Spinner />
@@ -45,7 +47,7 @@ export function ResultSummary({ count, isOutdated, exportCsv, isExporting }: Pro
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
   count: { flex: 1 },
   // The target reaches into the gutter, so that the icon lines up with the card's edge.
   exportButton: { width: SIZES.touchTarget, marginRight: (ICON_SIZES.lg - SIZES.touchTarget) / 2 },

@@ -5,7 +5,7 @@ import { buildCompany, buildCompanyAnalysis } from '@/test/builders/company';
 import { createFakeApiClient } from '@/test/fakeApiClient';
 import { swipeRowLeft } from '@/test/gestures';
 import { renderApp } from '@/test/renderApp';
-import { seedSavedCompany } from '@/test/savedItems';
+import { seedSavedCompany, seedSavedRecord } from '@/test/savedItems';
 
 const initialUrl = '/saved?segment=companies';
 
@@ -32,6 +32,14 @@ it('lists saved companies in the second segment', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Companies 1' }));
 
   expect(await screen.findByText('(주)파워온')).toBeOnTheScreen();
+});
+
+it('does not offer the export of saved records', async () => {
+  seedSavedRecord();
+
+  await renderApp({ initialUrl });
+
+  expect(screen.queryByRole('button', { name: 'Export saved records' })).not.toBeOnTheScreen();
 });
 
 it('deletes a company on a swipe', async () => {

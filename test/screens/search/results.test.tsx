@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { addRecentSearch } from '@/stores/recentSearchesStore';
+import { pressButton, pressElement, scrollToEnd } from '@/test/actions';
 import { buildCertification, buildCertifications } from '@/test/builders/certification';
 import { buildCompany } from '@/test/builders/company';
 import { buildSearch } from '@/test/builders/search';
 import { createPagingHandler } from '@/test/fakeSearch';
-import { pressElement, scrollToEnd, searchFor } from '@/test/searchActions';
+import { searchFor } from '@/test/searchActions';
 
 import { getLastRequest, renderSearch, renderSearchWithPage } from './renderSearch';
 
@@ -48,6 +49,15 @@ describe('sort', () => {
 
     expect(screen.getByRole('radio', { name: 'Newest' })).toBeChecked();
     expect(getLastRequest(apiClient).sort).toBe('newest');
+  });
+
+  it('is not offered for a listing without a query', async () => {
+    await renderSearchWithPage({ items: [buildCertification()] });
+
+    await pressButton('Phones');
+
+    expect(screen.getByText('1 record')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Relevance' })).not.toBeOnTheScreen();
   });
 
   it('changes to relevance from the first page', async () => {
