@@ -1,4 +1,4 @@
-import { formatCompactCount, formatCount, formatPercent } from './numberFormat';
+import { formatCompactCount, formatCount, formatPercent, formatShare } from './numberFormat';
 
 it('groups the digits of a count', () => {
   expect(formatCount(1_874_302)).toBe('1,874,302');
@@ -19,4 +19,12 @@ it.each([
 
 it('writes a whole percentage with one decimal', () => {
   expect(formatPercent(25)).toBe('25.0%');
+});
+
+it.each([
+  [{ count: 0, share: 0 }, '0.0%'],
+  [{ count: 12, share: 0 }, '<0.1%'],
+  [{ count: 60, share: 0.1 }, '0.1%'],
+])('writes the share %j as %s', (share, expectedText) => {
+  expect(formatShare(share)).toBe(expectedText);
 });

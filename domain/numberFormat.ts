@@ -1,5 +1,7 @@
 import floor from 'lodash/floor';
 
+import type { Share } from '@/integrations/api/generated';
+
 import type { Language } from './language';
 
 // Korean and English group digits and write decimals alike.
@@ -34,4 +36,9 @@ export function formatCompactCount(count: number, language: Language): string {
 /** `percent` is on a scale of 0 to 100. */
 export function formatPercent(percent: number): string {
   return `${PERCENT_FORMAT.format(percent)}%`;
+}
+
+/** A share that has records but rounds to zero would read as none. */
+export function formatShare({ count, share }: Share): string {
+  return share === 0 && count > 0 ? '<0.1%' : formatPercent(share);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { useMessages } from '@/contexts/LanguageContext';
-import { formatCount, formatPercent } from '@/domain/numberFormat';
+import { formatCount, formatShare } from '@/domain/numberFormat';
 
 import type { LegendEntry } from './LegendRow';
 
@@ -25,7 +25,7 @@ export function DonutReadout({ entries, selectedEntry }: Props): ReactElement {
       </Text>
       {selectedEntry && (
         <Text variant="caption" {...LINE_PROPS}>
-          {formatPercent(selectedEntry.share)}
+          {formatShare(selectedEntry)}
         </Text>
       )}
     </>

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
-import { formatPercent } from '@/domain/numberFormat';
+import { formatShare } from '@/domain/numberFormat';
 import { joinPhrases } from '@/domain/phrases';
 import type { Share } from '@/integrations/api/generated';
 
@@ -23,7 +23,7 @@ type Props = {
 
 export function LegendRow({ entry, onPress, isExpanded }: Props): ReactElement {
   const { common } = useMessages();
-  const percent = formatPercent(entry.share);
+  const percent = formatShare(entry);
   return (
     <Pressable
       accessibilityLabel={joinPhrases([entry.label, percent, common.recordCount(entry.count)])}

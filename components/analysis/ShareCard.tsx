@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { CHART_SIZES } from '@/constants/charts';
 import { SPACING } from '@/constants/spacing';
 import { useMessages } from '@/contexts/LanguageContext';
-import { formatPercent } from '@/domain/numberFormat';
+import { formatShare } from '@/domain/numberFormat';
 import { joinPhrases } from '@/domain/phrases';
 import { OTHER_KEY } from '@/domain/shares';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -37,7 +37,7 @@ export function ShareCard({ testID, title, entries, otherMembers }: Props): Reac
   const isExpandable = otherMembers.some(({ key }) => key !== OTHER_KEY);
   const other = entries.find(({ key }) => isExpandable && key === OTHER_KEY);
   const isLegendBeside = columnCount === 2 && entries.length <= MAX_ROWS_BESIDE_DONUT;
-  const shareTexts = entries.map(({ label, share }) => `${label} ${formatPercent(share)}`);
+  const shareTexts = entries.map((entry) => `${entry.label} ${formatShare(entry)}`);
 
   function openSlice(index: number | null): void {
     selection.onSelect(index);

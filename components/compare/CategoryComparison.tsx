@@ -5,7 +5,7 @@ import { DividedCard } from '@/components/ui/DividedCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useMessages } from '@/contexts/LanguageContext';
-import { formatPercent } from '@/domain/numberFormat';
+import { formatShare } from '@/domain/numberFormat';
 import { findShare, rankCategories } from '@/domain/shares';
 import type { ComparedCompanies } from '@/hooks/useComparedCompanies';
 
@@ -27,7 +27,7 @@ export function CategoryComparison({ companies }: { companies: ComparedCompanies
             key={category}
             label={common.categories[category]}
             companies={companies}
-            formatValue={({ categories }) => formatPercent(findShare(categories, category).share)}
+            formatValue={({ categories }) => formatShare(findShare(categories, category))}
             getBarRatio={({ categories }) => findShare(categories, category).share / maxShare}
             getPressHandler={({ company, categories }) =>
               findShare(categories, category).count > 0
