@@ -14,14 +14,17 @@ import { useMessages } from '@/contexts/LanguageContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { getRecordSubtitle, getRecordTitle } from '@/domain/recordTitle';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { CertificationItem } from '@/integrations/api/generated';
 
-const MAX_LARGE_TITLE_LENGTH = 24;
+import { selectTitleVariant } from './titleVariant';
 
 export function SummaryCard({ record }: { record: CertificationItem }): ReactElement {
   const styles = useStyles();
   const { common, detail } = useMessages();
   const copyText = useCopyText();
+  // In a compact layout the model needs the avatar's width.
+  const hasAvatar = !useIsCompactLayout();
   const tone = SOURCE_TONES[record.source];
   const title = getRecordTitle(record);
   const subtitle = getRecordSubtitle(record);
@@ -32,14 +35,14 @@ export function SummaryCard({ record }: { record: CertificationItem }): ReactEle
           <Badge label={common.sources[record.source]} tone={tone} />
           <Text
             accessibilityRole="header"
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'figure'}
+            variant={selectTitleVariant(title)}
             selectable
             style={styles.title}
           >
             {title}
           </Text>
         </View>
-        <Avatar icon={CATEGORY_ICONS[record.category]} tone={tone} size="lg" />
+        {hasAvatar && <Avatar icon={CATEGORY_ICONS[record.category]} tone={tone} size="lg" />}
       </View>
       {subtitle !== null && <Text selectable>{subtitle}</Text>}
       <View style={styles.numberBox}>

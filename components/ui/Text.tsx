@@ -37,6 +37,8 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       style={[
+        // Lets a word that is wider than its row break, such as an unspaced manufacturer's name.
+        { minWidth: 0 },
         { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight], color: colors[color] },
         align && { textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },

@@ -12,6 +12,7 @@ it.each([
   [{ countryOfOrigin: 'KR' }, 'South Korea'],
   [{ category: 'toy' }, 'Toys'],
   [{ agencyCategory: '어린이용품>완구' }, '어린이용품 › 완구'],
+  [{ agencyCategory: '전기기기 > 냉방기 > 냉방기' }, '전기기기 › 냉방기'],
   [{ certDate: '2021-09-14' }, 'Sep 14, 2021'],
   [{ collectedAt: '2026-11-01T20:04:00Z' }, 'Nov 2, 2026 05:04 KST'],
 ])('shows %j as %s', async (overrides, expectedText) => {
@@ -28,6 +29,17 @@ it.each([
   await renderDetail(overrides);
 
   expect(screen.getByText('Not provided')).toBeOnTheScreen();
+});
+
+it.each([
+  ['AM072MN1PBH1', 26],
+  ['CHARGE ESSENTIAL 3 SE', 26],
+  ['LS27HG350EKXKR', 22],
+  ['EVC20S-BCCI14KW-A2', 17],
+])('sets the model %s at size %i, so that no word of it breaks', async (modelName, fontSize) => {
+  await renderDetail({ modelName });
+
+  expect(screen.getByRole('header', { name: modelName })).toHaveStyle({ fontSize });
 });
 
 it('leads with the product name when there is no model', async () => {
