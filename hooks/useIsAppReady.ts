@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -6,7 +7,8 @@ import { loadLocalData } from '@/stores/localData';
 
 /** Loads the fonts and the device's data. When a font fails, the system font takes its place. */
 export function useIsAppReady(): boolean {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // An icon has no size until its font has loaded, which would shift the first screen's layout.
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const [isLocalDataLoaded, setIsLocalDataLoaded] = useState(false);
 
   useEffect(() => {
