@@ -1,5 +1,6 @@
 import { addDays, getKstDate, getKstTime, type Instant } from './dates';
 import type { Language } from './language';
+import { getYear } from './months';
 
 const LOCALES = { ko: 'ko-KR', en: 'en-US' };
 
@@ -54,7 +55,7 @@ export function createDateFormatters(language: Language, today: string): DateFor
   function formatRelativeDate(date: string): string {
     if (date === today) return RELATIVE_DAY_NAMES[language].today;
     if (date === addDays(today, -1)) return RELATIVE_DAY_NAMES[language].yesterday;
-    return date.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(date) : formatDate(date);
+    return getYear(date) === getYear(today) ? formatMonthDay(date) : formatDate(date);
   }
 
   return {

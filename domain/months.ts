@@ -1,8 +1,14 @@
 /** A month is `YYYY-MM`, and a date is `YYYY-MM-DD`. */
+import isEqual from 'lodash/isEqual';
+
 import type { DateRange } from './search/filters';
 
 export function getYear(monthOrDate: string): string {
   return monthOrDate.slice(0, 4);
+}
+
+function getMonth(date: string): string {
+  return date.slice(0, 7);
 }
 
 /** January is 1. */
@@ -17,5 +23,9 @@ export function getMonthRange(month: string): DateRange {
 }
 
 export function containsMonthStart({ from, to }: DateRange): boolean {
-  return from <= `${to.slice(0, 7)}-01`;
+  return from <= getMonthRange(getMonth(to)).from;
+}
+
+export function isWholeMonth(range: DateRange): boolean {
+  return isEqual(range, getMonthRange(getMonth(range.from)));
 }

@@ -1,14 +1,10 @@
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { addDays } from '@/domain/dates';
+import { isWholeMonth } from '@/domain/months';
 import { joinPhrases } from '@/domain/phrases';
 import type { DateRange, SearchFilters } from '@/domain/search/filters';
 import type { Search } from '@/domain/search/search';
 
 type FilterLabel = { name: keyof SearchFilters; label: string };
-
-function isWholeMonth({ from, to }: DateRange): boolean {
-  return from === `${to.slice(0, 7)}-01` && addDays(to, 1).endsWith('-01');
-}
 
 /** Returns a function that names each active filter, in the order of display. */
 export function useFilterLabels(): (filters: SearchFilters) => FilterLabel[] {
