@@ -14,3 +14,7 @@ it('has no Korean in the English messages', () => {
 it('never calls a product safe or uncertified', () => {
   expect(listTexts(MESSAGES.en).filter((text) => /\b(safe|uncertified)\b/i.test(text))).toEqual([]);
 });
+
+it('words a capped count in Korean without a plus sign before its counter', () => {
+  expect(MESSAGES.ko.search.results.count({ count: 1000, isCapped: true })).toBe('1,000건 이상');
+});

@@ -4,6 +4,10 @@ import type { SearchCount } from '@/integrations/api/generated';
 
 import { commonMessages } from './common';
 
+function formatRecordCount({ count, isCapped }: SearchCount): string {
+  return commonMessages.recordCount(count) + (isCapped ? ' 이상' : '');
+}
+
 export const searchMessages = {
   placeholder: '제품명, 모델명, 업체명, 인증번호',
   shortPlaceholder: '모델명, 인증번호',
@@ -22,7 +26,7 @@ export const searchMessages = {
     removed: '저장한 검색을 삭제했어요',
     limitReached: `검색은 ${MAX_SAVED_SEARCHES}개까지 저장할 수 있어요. 먼저 하나를 삭제해 주세요.`,
     newCount: (count: SearchCount) => `새 기록 ${formatSearchCount(count)}`,
-    newSinceLastVisit: (count: SearchCount) => `지난번 이후 새 기록 ${formatSearchCount(count)}건`,
+    newSinceLastVisit: (count: SearchCount) => `지난번 이후 새 기록 ${formatRecordCount(count)}`,
     showNewOnly: '새 기록만 보기',
     showAll: '모두 보기',
   },
@@ -57,7 +61,7 @@ export const searchMessages = {
   },
 
   results: {
-    count: (count: SearchCount) => `${formatSearchCount(count)}건`,
+    count: formatRecordCount,
     companies: '업체',
     sort: '정렬',
     sorts: { newest: '최신순', relevance: '관련도순' },
