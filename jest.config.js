@@ -23,4 +23,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first render of a test file compiles every route when the cache is cold.
   testTimeout: 300_000,
+  // Each screen test file adds about 150 MB to its worker's heap. Freeing over 1 GB takes longer
+  // than the 500 ms that Jest gives a worker to exit.
+  workerIdleMemoryLimit: '512MB',
 };
