@@ -3,7 +3,8 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const escapeRegExp = require('lodash/escapeRegExp');
 
-// Without this Expo setting, the Android bundle holds an icon font that only native tabs use.
+// Without this Expo CLI setting, the Android bundle holds an icon font that only native tabs use.
+// It disables expo-router's Material Symbols converter, and affects no module of the app.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 
 const config = getDefaultConfig(__dirname);
