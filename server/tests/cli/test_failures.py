@@ -88,6 +88,7 @@ def test_unsupported_file_is_reported(run_command, tmp_path):
     ("options", "expected_text"),
     [
         ("--from 2020-03-02 --to 2020-03-01", "--from 2020-03-02 is after --to 2020-03-01"),
+        ("--from 1026-01-01 --to 2020-03-01", "--from 1026-01-01 is before 1960-01-01"),
         ("--from 2020-03-02 --to 2999-01-01", "--to 2999-01-01 is after today"),
     ],
 )

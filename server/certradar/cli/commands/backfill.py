@@ -14,6 +14,7 @@ from certradar.collector.settings import SourceSettings
 from certradar.database.run_locks import RunGroup
 from certradar.domain.enums import Source
 from certradar.domain.periods import DateRange, get_current_time, get_kst_date
+from certradar.sources.rows import MIN_DATE
 
 DATE_FORMATS = ["%Y-%m-%d"]
 
@@ -38,6 +39,8 @@ def backfill_source(
 def _validate_range(date_range: DateRange) -> None:
     if date_range.start > date_range.end:
         raise CollectorError(f"--from {date_range.start} is after --to {date_range.end}")
+    if date_range.start < MIN_DATE:
+        raise CollectorError(f"--from {date_range.start} is before {MIN_DATE}")
     today = get_kst_date(get_current_time())
     if date_range.end > today:
         raise CollectorError(f"--to {date_range.end} is after today, {today} KST")
