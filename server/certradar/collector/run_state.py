@@ -39,7 +39,7 @@ class RunRecorder:
     @contextmanager
     def update_run(self) -> Iterator[SyncRun]:
         with self.session_factory.begin() as session:
-            yield session.get_one(SyncRun, self.run_id)
+            yield session.get_one(SyncRun, self.run_id, with_for_update=True)
 
     def load_run(self) -> SyncRun:
         with self.session_factory() as session:
@@ -87,12 +87,15 @@ class RunRecorder:
             if kind is RunKind.BACKFILL:
                 flush_search_indexes(session)
 
-    def report_rejected_rows(self, rows: Sequence[RejectedRow]) -> None:
+    def report_rejected_rows(
+        self, rows: Sequence[RejectedRow], row_count: int | None = None
+    ) -> None:
+        """`row_count` is the number of rejected rows, when `rows` holds only the first ones."""
         if not rows:
             return
         with self.update_run() as run:
-            run.fetched += len(rows)
-            run.rejected += len(rows)
+            run.fetched += row_count or len(rows)
+            run.rejected += row_count or len(rows)
             free_count = MAX_REPORTED_ROW_COUNT - len(run.rejected_rows)
             run.rejected_rows = [
                 *run.rejected_rows,

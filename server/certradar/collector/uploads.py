@@ -44,8 +44,7 @@ def _import_upload(recorder: RunRecorder, path: Path) -> None:
     # track_state records the cause of an ImportFileError in the run, where the uploader reads it.
     with suppress(ImportFileError), recorder.track_state():
         scan = scan_file(path, get_kst_date(recorder.clock()), ignore_progress)
-        # Celery's pool processes are daemons, which cannot start processes.
-        store_scanned_file(recorder, scan, max_process_count=1)
+        store_scanned_file(recorder, scan)
 
 
 def _delete_upload(recorder: RunRecorder, path: Path) -> None:

@@ -3,11 +3,26 @@
 import json
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from contextlib import closing
+from enum import StrEnum
+from operator import itemgetter
 from typing import Any
 
 import psycopg
-from sqlalchemy import ColumnElement, Select, Text, any_, cast, column, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
+from psycopg.adapt import PyFormat
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Select,
+    SelectBase,
+    Text,
+    any_,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import QueryableAttribute, Session
 
@@ -21,37 +36,43 @@ def match_any(key_column: QueryableAttribute[Any], keys: Collection[str]) -> Col
     return key_column == any_(literal(list(keys), ARRAY(Text)))
 
 
-def copy_rows(session: Session, model: type[Base], rows: Iterable[Row]) -> None:
+def copy_rows(session: Session, table: FromClause, rows: Iterable[Row]) -> None:
     """Insert whole `rows` with COPY. PostgreSQL indexes rows while later ones are being built."""
-    names = model.__table__.columns.keys()
-    statement = f"COPY {model.__tablename__} ({', '.join(names)}) FROM STDIN"
+    names = table.columns.keys()
+    statement = f"COPY {table.description} ({', '.join(names)}) FROM STDIN"
     cursor: Any = session.connection().connection.cursor()
+    # The driver's own enum dumper is pure Python, and several times slower.
+    cursor.adapters.register_dumper(StrEnum, cursor.adapters.get_dumper(str, PyFormat.TEXT))
     try:
         with closing(cursor), cursor.copy(statement) as copy:
-            for row in rows:
-                copy.write_row([row[name] for name in names])
+            for values in map(itemgetter(*names), rows):
+                copy.write_row(values)
     except psycopg.Error as error:
         # COPY bypasses SQLAlchemy, whose error type is the one that callers handle.
         raise DBAPIError(statement, None, error) from error
 
 
-def upsert_rows(
-    session: Session, model: type[Base], rows: Sequence[Row], *, summed_column: str | None = None
-) -> None:
-    """Insert `rows`, which must have distinct primary keys, or overwrite the stored ones.
+def upsert_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
+    """Insert `rows`, which must have distinct primary keys, or overwrite the stored ones."""
+    if rows:
+        session.execute(build_upsert(model, list(rows[0]), _select_rows(model, rows)))
 
-    The value of `summed_column` is added to the stored value instead of replacing it.
+
+def build_upsert(
+    model: type[Base], names: Sequence[str], rows: SelectBase, *, summed_name: str | None = None
+) -> Insert:
+    """Return the statement that writes `rows` to the columns `names`, by primary key.
+
+    The value of the column `summed_name` is added to the stored value instead of replacing it.
     """
-    if not rows:
-        return
-    statement = insert(model).from_select(list(rows[0]), _select_rows(model, rows))
+    statement = insert(model).from_select(names, rows)
     key_names = list_key_names(model)
     updates: dict[str, ColumnElement[Any]] = {
-        name: statement.excluded[name] for name in rows[0] if name not in key_names
+        name: statement.excluded[name] for name in names if name not in key_names
     }
-    if summed_column is not None:
-        updates[summed_column] += model.__table__.columns[summed_column]
-    session.execute(statement.on_conflict_do_update(index_elements=key_names, set_=updates))
+    if summed_name is not None:
+        updates[summed_name] += model.__table__.columns[summed_name]
+    return statement.on_conflict_do_update(index_elements=key_names, set_=updates)
 
 
 def list_key_names(model: type[Base]) -> list[str]:

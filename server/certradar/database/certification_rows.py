@@ -1,12 +1,10 @@
 """Conversion between records and rows of the certifications table."""
 
-from collections.abc import Mapping
 from dataclasses import fields
 from typing import Any
 
 from certradar.database.models import Certification
 from certradar.domain.classification import Classification, classify_record
-from certradar.domain.count_deltas import CountedRecord
 from certradar.domain.ids import build_certification_id
 from certradar.domain.records import SourceRecord, StoredRecord
 from certradar.domain.search.columns import build_search_columns
@@ -32,6 +30,7 @@ def build_row(stored: StoredRecord) -> dict[str, Any]:
             country_code=classification.country_of_origin,
             status=classification.status,
             company_id=classification.company_id,
+            discovered_at=stored.discovered_at,
         ),
     }
 
@@ -41,10 +40,6 @@ def build_stored_record(certification: Certification) -> StoredRecord:
     values["derived_models"] = tuple(certification.derived_models)
     record = SourceRecord(**values)
     return StoredRecord(record=record, **_get_attributes(certification, _HISTORY_COLUMNS))
-
-
-def build_counted_record(row: Mapping[str, Any]) -> CountedRecord:
-    return CountedRecord._make([row[name] for name in CountedRecord._fields])
 
 
 def _get_attributes(instance: object, names: list[str]) -> dict[str, Any]:

@@ -15,12 +15,22 @@ from certradar.database.models import (
     CompanyShare,
     RegisterSummary,
 )
+from certradar.database.record_changes import RECORD_CHANGES
 from certradar.domain.enums import CompanyScope, Source
 from certradar.domain.search.columns import build_company_search_columns
 
+REFRESH_BATCH_SIZE = 2000
 
-def refresh_companies(session: Session, company_ids: set[str]) -> None:
-    """Rewrite the companies of `company_ids`, and delete those that have no records left."""
+
+def refresh_changed_companies(session: Session) -> None:
+    """Rewrite the companies of the staged changes, and delete those that have no records left."""
+    company_id = RECORD_CHANGES.c.company_id
+    statement = select(company_id).where(company_id.is_not(None)).distinct().order_by(company_id)
+    for company_ids in session.scalars(statement).partitions(REFRESH_BATCH_SIZE):
+        _refresh_companies(session, set(company_ids))
+
+
+def _refresh_companies(session: Session, company_ids: set[str]) -> None:
     _add_to_company_counts(session, company_ids, sign=-1)
     rows = _build_company_rows(session, company_ids)
     upsert_rows(session, Company, rows)

@@ -28,7 +28,7 @@ def create_api_engine(database_url: str | URL) -> Engine:
 
 
 def create_batch_engine(database_url: str | URL) -> Engine:
-    """Create an engine for commands and workers. It has no pool to carry across a fork."""
+    """Create an engine for commands and workers. It keeps no idle connection between runs."""
     return _create_psycopg_engine(database_url, statement_timeout_ms=0, poolclass=NullPool)
 
 

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import delete, select, text
 from sqlalchemy.orm import Session
 
-from certradar.database.aggregates import apply_record_changes
+from certradar.database.aggregates import maintain_aggregates
 from certradar.database.certification_rows import build_stored_record
 from certradar.database.engine import SessionFactory, connect_with_autocommit
 from certradar.database.models import (
@@ -53,7 +53,7 @@ def rebuild_records(session: Session, now: datetime) -> Iterator[int]:
         .order_by(Certification.cert_date, Certification.id)
         .execution_options(yield_per=REBUILD_BATCH_SIZE)
     )
-    for batch in certifications.partitions():
-        added = overwrite_records(session, map(build_stored_record, batch))
-        apply_record_changes(session, removed=[], added=added, now=now)
-        yield len(batch)
+    with maintain_aggregates(session, now):
+        for batch in certifications.partitions():
+            overwrite_records(session, map(build_stored_record, batch))
+            yield len(batch)

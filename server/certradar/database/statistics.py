@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from certradar.database.bulk import match_any
 from certradar.database.models import Company, RegisterSummary, StatShare
-from certradar.domain.count_deltas import ALL_SOURCES
+from certradar.domain.count_keys import ALL_SOURCES
 from certradar.domain.enums import Source, StatScope
 from certradar.domain.stat_periods import StatPeriod
 

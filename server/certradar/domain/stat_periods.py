@@ -2,9 +2,14 @@
 
 from datetime import date
 from enum import StrEnum
-from functools import lru_cache
 
-from certradar.domain.periods import DateRange, Period, get_period_range, get_previous_range
+from certradar.domain.periods import (
+    ALL_DATES,
+    DateRange,
+    Period,
+    get_period_range,
+    get_previous_range,
+)
 
 
 class StatPeriod(StrEnum):
@@ -21,6 +26,10 @@ PREVIOUS_PERIODS = {
 }
 
 
+def get_stat_ranges(today: date) -> dict[StatPeriod, DateRange]:
+    return {StatPeriod.ALL: ALL_DATES, **get_sliding_ranges(today)}
+
+
 def get_sliding_ranges(today: date) -> dict[StatPeriod, DateRange]:
     """Return the range of each period that moves with `today`."""
     ranges = {}
@@ -30,23 +39,10 @@ def get_sliding_ranges(today: date) -> dict[StatPeriod, DateRange]:
     return ranges
 
 
-@lru_cache(maxsize=10_000)
-def list_stat_periods(cert_date: date, today: date) -> tuple[StatPeriod, ...]:
-    """Return the periods that hold `cert_date`."""
-    ranges = get_sliding_ranges(today)
-    return (StatPeriod.ALL, *(period for period in ranges if cert_date in ranges[period]))
-
-
 def list_reassigned_dates(old_today: date, new_today: date) -> list[date]:
     """Return the dates whose periods differ between `old_today` and `new_today`."""
-    dates = {
-        day
-        for today in (old_today, new_today)
-        for date_range in get_sliding_ranges(today).values()
-        for day in date_range.list_days()
-    }
-    return sorted(
-        day
-        for day in dates
-        if list_stat_periods(day, old_today) != list_stat_periods(day, new_today)
-    )
+    old_ranges, new_ranges = get_sliding_ranges(old_today), get_sliding_ranges(new_today)
+    dates: set[date] = set()
+    for period in old_ranges:
+        dates |= set(old_ranges[period].list_days()) ^ set(new_ranges[period].list_days())
+    return sorted(dates)

@@ -22,7 +22,9 @@ def create_celery_app(settings: BrokerSettings) -> Celery:
         broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        # One process per tick, so that no long run keeps another tick waiting.
+        # An import starts processes, which the daemon processes of the default pool cannot do.
+        worker_pool="threads",
+        # One thread per tick, so that no long run keeps another tick waiting.
         worker_concurrency=len(TICKS),
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,

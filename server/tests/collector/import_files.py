@@ -10,10 +10,20 @@ RECALL_HEADER = (
 )
 
 
-def build_certification_line(cert_number, *, cert_date="2021-03-02", status="적합", model="A-1"):
+def build_certification_line(
+    cert_number, *, cert_date="2021-03-02", status="적합", model="A-1", company="한빛상사"
+):
     return (
-        f"{cert_number},,{status},{cert_date},,,완구,{model},어린이>완구,수입,Hanbit,중국,한빛상사"
+        f"{cert_number},,{status},{cert_date},,,완구,{model},어린이>완구,수입,Hanbit,중국,{company}"
     )
+
+
+def build_certification_lines(row_count):
+    """Return lines with distinct numbers, spread over ten companies."""
+    return [
+        build_certification_line(f"AB-{index}", company=f"업체{index % 10}호")
+        for index in range(row_count)
+    ]
 
 
 def format_recall_line(recall):

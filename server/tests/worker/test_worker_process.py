@@ -7,11 +7,13 @@ from celery.beat import Scheduler
 from redis import Redis
 from websockets.sync.client import connect
 
-from certradar.domain.enums import RunState, Source
+from certradar.collector.file_scan import MIN_PARTITION_SIZE
+from certradar.domain.enums import RunKind, RunState, Source
 from certradar.domain.periods import get_current_time, get_kst_date
 from certradar.worker.app import create_celery_app
 from dev.stand_in import Fault
 from tests.builders import build_record
+from tests.collector.import_files import build_certification_lines, write_csv
 from tests.processes import CERTRADAR_EXECUTABLE, TIMEOUT_SECONDS, run_api, run_process, wait_until
 
 
@@ -74,3 +76,18 @@ def test_kc_is_collected_once_by_two_beats_while_rra_does_not_reply(
         (Source.KC, RunState.SUCCEEDED),
         (Source.RRA, RunState.RUNNING),
     ]
+
+
+def test_worker_imports_an_upload_of_several_partitions(
+    send_ticks, create_sync_run, list_runs, tmp_path
+):
+    row_count = 2 * MIN_PARTITION_SIZE
+    path = write_csv(tmp_path / "upload", build_certification_lines(row_count))
+    create_sync_run(
+        kind=RunKind.IMPORT, state=RunState.PENDING, upload_path=str(path), finished_at=None
+    )
+
+    send_ticks()
+
+    wait_until(lambda: not path.exists())
+    assert (list_runs()[0].state, list_runs()[0].inserted) == (RunState.SUCCEEDED, row_count)

@@ -1,14 +1,18 @@
 """The values of the search columns, computed when a record or a company is stored."""
 
+from datetime import datetime
+
 from certradar.domain.companies import normalize_company_name
-from certradar.domain.count_deltas import UNKNOWN_COUNTRY
+from certradar.domain.count_keys import UNKNOWN_COUNTRY
 from certradar.domain.enums import Category, Status
 from certradar.domain.months import format_month
+from certradar.domain.periods import get_kst_date
 from certradar.domain.records import SourceRecord
 from certradar.domain.search.brands import find_brand
 from certradar.domain.search.hangul import get_initials
 from certradar.domain.search.numbers import get_number_key
 from certradar.domain.search.tokens import (
+    DISCOVERY_PREFIX,
     FIELD_SEPARATOR,
     MODEL_SEPARATOR,
     PRODUCT_PREFIX,
@@ -27,6 +31,7 @@ def build_search_columns(
     country_code: str | None,
     status: Status,
     company_id: str | None,
+    discovered_at: datetime | None,
 ) -> dict[str, object]:
     text = build_search_text(record)
     product_name = text.partition(MODEL_SEPARATOR)[0]
@@ -38,6 +43,7 @@ def build_search_columns(
         company_id,
         format_month(record.cert_date),
         str(record.cert_date.year),
+        DISCOVERY_PREFIX + format_month(get_kst_date(discovered_at)) if discovered_at else None,
     ]
     tokens = [
         *list_ngrams(text),

@@ -11,6 +11,7 @@ from collections.abc import Iterable
 MODEL_SEPARATOR = "\t"
 FIELD_SEPARATOR = "\n"
 PRODUCT_PREFIX = "P"
+DISCOVERY_PREFIX = "discovered:"
 
 # A pair of these characters occurs in too many records to select any, so they form trigrams.
 TRIGRAM_ALPHABET = string.ascii_lowercase + string.digits + MODEL_SEPARATOR + FIELD_SEPARATOR

@@ -1,8 +1,9 @@
 """A validated bulk file as a stream of records that can be iterated more than once."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import date
+from itertools import compress
 from pathlib import Path
 
 from certradar.domain.enums import RecordOrigin, Source
@@ -36,11 +37,17 @@ class _ImportFile:
 
 class RecordFile(_ImportFile):
     def __iter__(self) -> Iterator[SourceRecord | RejectedRow]:
-        for row in self._read_rows():
-            if isinstance(row, RejectedRow):
-                yield row
-            else:
-                yield build_record(row, self.source, RecordOrigin.FILE, self.today)
+        return map(self._build_record, self._read_rows())
+
+    def read_records(self, row_mask: Iterable[int]) -> Iterator[SourceRecord]:
+        """Yield the valid rows whose flag in `row_mask` is set, without validating the others."""
+        rows = map(self._build_record, compress(self._read_rows(), row_mask))
+        return (row for row in rows if isinstance(row, SourceRecord))
+
+    def _build_record(self, row: RawRow | RejectedRow) -> SourceRecord | RejectedRow:
+        if isinstance(row, RejectedRow):
+            return row
+        return build_record(row, self.source, RecordOrigin.FILE, self.today)
 
 
 class RecallFile(_ImportFile):

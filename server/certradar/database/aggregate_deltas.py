@@ -1,0 +1,111 @@
+"""What a change adds to each aggregate table, as rows of the table's primary key and a delta."""
+
+from collections.abc import Iterable
+from datetime import date
+
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    FromClause,
+    Integer,
+    SelectBase,
+    Text,
+    column,
+    func,
+    literal,
+    select,
+    union_all,
+    values,
+)
+
+from certradar.database.models import Certification
+from certradar.database.record_changes import RECORD_CHANGES
+from certradar.domain.count_keys import ALL_SOURCES, UNKNOWN_COUNTRY
+from certradar.domain.enums import CompanyScope, StatScope
+from certradar.domain.stat_periods import get_stat_ranges, list_reassigned_dates
+
+
+def select_daily_deltas() -> SelectBase:
+    changes = RECORD_CHANGES.c
+    return select(changes.source, changes.cert_date, changes.delta)
+
+
+def select_company_monthly_deltas() -> SelectBase:
+    changes = RECORD_CHANGES.c
+    return select(changes.company_id, changes.month, changes.source, changes.delta)
+
+
+def select_company_share_deltas() -> SelectBase:
+    changes = RECORD_CHANGES.c
+    keys_by_scope = {
+        CompanyScope.CATEGORY: (changes.category, literal("")),
+        CompanyScope.COUNTRY: (_get_country_key(RECORD_CHANGES), literal("")),
+        CompanyScope.NAME: (changes.company_key, changes.company_spelling),
+        CompanyScope.MANUFACTURER: (changes.manufacturer_key, changes.manufacturer_spelling),
+    }
+    return union_all(
+        *(
+            select(changes.company_id, literal(scope.value), key, spelling, changes.delta)
+            for scope, (key, spelling) in keys_by_scope.items()
+        )
+    )
+
+
+def select_stat_share_deltas(period_end_date: date) -> SelectBase:
+    periods = _build_periods([(period_end_date, 1)])
+    return _select_stat_shares(RECORD_CHANGES, periods, RECORD_CHANGES.c.delta)
+
+
+def select_period_move_deltas(old_end_date: date, new_end_date: date) -> SelectBase:
+    """Select the `StatShare` deltas of the stored records that enter or leave a period."""
+    records = (
+        select(
+            Certification.source,
+            Certification.cert_date,
+            Certification.category,
+            Certification.country_of_origin,
+            Certification.company_id,
+        )
+        .where(Certification.cert_date.in_(list_reassigned_dates(old_end_date, new_end_date)))
+        .cte("records")
+    )
+    periods = _build_periods([(old_end_date, -1), (new_end_date, 1)])
+    return _select_stat_shares(records, periods, periods.c.delta)
+
+
+def _build_periods(deltas_by_end_date: Iterable[tuple[date, int]]) -> FromClause:
+    return values(
+        column("period", Text),
+        column("start_date", Date),
+        column("end_date", Date),
+        column("delta", Integer),
+        name="periods",
+    ).data(
+        [
+            (period.value, date_range.start, date_range.end, delta)
+            for end_date, delta in deltas_by_end_date
+            for period, date_range in get_stat_ranges(end_date).items()
+        ]
+    )
+
+
+def _select_stat_shares(
+    records: FromClause, periods: FromClause, delta: ColumnElement[int]
+) -> SelectBase:
+    keys_by_scope = {
+        StatScope.CATEGORY: records.c.category,
+        StatScope.COUNTRY: _get_country_key(records),
+        StatScope.COMPANY: records.c.company_id,
+    }
+    is_in_period = records.c.cert_date.between(periods.c.start_date, periods.c.end_date)
+    return union_all(
+        *(
+            select(literal(scope.value), source, periods.c.period, key, delta).where(is_in_period)
+            for scope, key in keys_by_scope.items()
+            for source in (records.c.source, literal(ALL_SOURCES))
+        )
+    )
+
+
+def _get_country_key(records: FromClause) -> ColumnElement[str]:
+    return func.coalesce(records.c.country_of_origin, UNKNOWN_COUNTRY)
