@@ -14,6 +14,7 @@ describe('findTermRanges', () => {
     ['decomposed Hangul', '무선충전기'.normalize('NFD'), '충전', '충전'.normalize('NFD')],
     ['an earlier character that expands', '㈜파워온', '파워', '파워'],
     ['a letter that folds to two', 'Weiß GmbH', 'weiss', 'Weiß'],
+    ['a curly quote', 'Men’s Watch', "men's", 'Men’s'],
     ['an earlier surrogate pair', '🧸곰 인형', '인형', '인형'],
     ['regular expression syntax', '기기(3.5 GHz)', '(3.5', '(3.5'],
   ])('handles %s', (_, text, term, expectedText) => {

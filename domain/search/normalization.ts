@@ -8,10 +8,16 @@ const IGNORED_CHARACTERS = /[\p{White_Space}\p{Dash}\p{Default_Ignorable_Code_Po
 // A character with the combining marks, or the Hangul vowel and final, that NFKC joins to it.
 const CLUSTER = /[^][\p{Mark}\u1160-\u11FF\uFF9E\uFF9F]*/gu;
 
-/** Applies NFKC and case folding, then removes white space, dashes and zero-width characters. */
+/** Folds width, case and quotes, then removes white space, dashes and zero-width characters. */
 export function normalizeText(text: string): string {
   // JavaScript has no case folding. Passing through upper case folds ß to ss, as it does.
-  return text.normalize('NFKC').toUpperCase().toLowerCase().replace(IGNORED_CHARACTERS, '');
+  return text
+    .normalize('NFKC')
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(IGNORED_CHARACTERS, '');
 }
 
 // On Hermes, each `normalize` is a call into the platform.

@@ -29,7 +29,7 @@ def get_database_url(database_name: str) -> URL:
     )
 
 
-def prepare_database(database_name: str) -> URL:
+def prepare_database(database_name: str, revision: str = "head") -> URL:
     """Create the database unless it exists, migrate it, and return its URL."""
     with _connect_to_server() as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
@@ -38,7 +38,7 @@ def prepare_database(database_name: str) -> URL:
                 text(f'CREATE DATABASE "{database_name}" ENCODING UTF8 TEMPLATE template0')
             )
     database_url = get_database_url(database_name)
-    command.upgrade(build_alembic_config(database_url), "head")
+    command.upgrade(build_alembic_config(database_url), revision)
     return database_url
 
 

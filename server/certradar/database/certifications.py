@@ -1,12 +1,14 @@
 """Reads certifications by id, recency and relationship. Text search is in `search`."""
 
 from collections.abc import Collection
+from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from certradar.database.bulk import match_any
 from certradar.database.models import Certification
+from certradar.domain.periods import NO_DATES, DateRange, get_kst_date
 
 MAX_RELATED_COUNT = 10
 NEWEST_FIRST = (Certification.cert_date.desc(), Certification.id.desc())
@@ -31,6 +33,16 @@ def list_major_brand_certifications(session: Session, limit: int) -> list[Certif
         .limit(limit)
     )
     return list(session.scalars(statement))
+
+
+def get_discovery_range(session: Session, after: datetime) -> DateRange:
+    """Return the KST dates of the first and last discoveries that are later than `after`."""
+    discovered_at = Certification.discovered_at
+    statement = select(func.min(discovered_at), func.max(discovered_at)).where(
+        discovered_at > after
+    )
+    first, last = session.execute(statement).one()
+    return DateRange(get_kst_date(first), get_kst_date(last)) if first and last else NO_DATES
 
 
 def list_revisions(session: Session, certification: Certification) -> list[Certification]:

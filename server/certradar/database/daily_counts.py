@@ -3,13 +3,24 @@
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ColumnElement, Date, func, literal, select
+from sqlalchemy import ColumnElement, Date, ScalarSelect, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from certradar.database.models import DailyStats
 from certradar.domain.enums import Source
-from certradar.domain.periods import DateRange
+from certradar.domain.periods import NO_DATES, DateRange
+
+
+def _select_by_source(value: ColumnElement[date]) -> list[ScalarSelect[date]]:
+    return [select(value).where(DailyStats.source == source).scalar_subquery() for source in Source]
+
+
+# Every search runs it, so it is built once.
+_STORED_RANGE = select(
+    func.least(*_select_by_source(func.min(DailyStats.date))),
+    func.greatest(*_select_by_source(func.max(DailyStats.date))),
+)
 
 
 def count_records(session: Session, source: Source, date_ranges: Sequence[DateRange]) -> list[int]:
@@ -31,6 +42,12 @@ def count_records(session: Session, source: Source, date_ranges: Sequence[DateRa
 
 def get_first_cert_date(session: Session, source: Source) -> date | None:
     return session.scalar(select(func.min(DailyStats.date)).where(DailyStats.source == source))
+
+
+def get_stored_range(session: Session) -> DateRange:
+    """Return the first and last certification dates."""
+    start, end = session.execute(_STORED_RANGE).one()
+    return DateRange(start, end) if start else NO_DATES
 
 
 def _select_last_total(source: Source, date_condition: ColumnElement[bool]) -> ColumnElement[int]:

@@ -41,6 +41,7 @@ class DateRange:
 
 
 ALL_DATES = DateRange(date.min, date.max)
+NO_DATES = DateRange(date.max, date.min)
 
 
 def get_current_time() -> datetime:

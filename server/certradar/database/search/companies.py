@@ -2,17 +2,27 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache, partial
 
-from sqlalchemy import Select, select, tuple_
 from sqlalchemy.orm import Session
 
+from certradar.database.companies import list_companies_by_id
 from certradar.database.models import Company
-from certradar.database.search.conditions import match_condition, match_indexed_tokens
+from certradar.database.search.conditions import (
+    match_condition,
+    match_indexed_terms,
+)
+from certradar.database.search.parameters import Parameters
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import CompanyCursor
 from certradar.domain.search.query import parse_query, relax_query
-from certradar.domain.search.token_query import build_token_query
+from certradar.domain.search.token_query import list_token_terms
 from certradar.domain.search.vocabulary import load_company_vocabulary
+
+# A frequent name, such as Ltd., fills its page among this many of the largest companies.
+LARGEST_COMPANY_COUNT = 300
+
+_LARGEST_FIRST = "ORDER BY total_count DESC, id DESC"
 
 
 @dataclass(frozen=True, slots=True)
@@ -26,29 +36,47 @@ def search_companies(
 ) -> CompanyMatches:
     """Return a page of the companies that match `text`, largest first. Blank `text` lists all."""
     vocabulary = load_company_vocabulary()
+    list_ids = cache(partial(_list_ids, session, limit + 1))
     query = relax_query(
         parse_query(text, vocabulary, min_length=1),
         vocabulary,
-        has_match=lambda condition: bool(session.scalar(_select_matches(condition).limit(1))),
+        has_match=lambda condition: bool(list_ids(condition, None)),
     )
-    statement = _select_matches(query.condition)
-    # Adding 0 keeps a text search off the size index, all of which a rare name would have to read.
-    total_count = (
-        Company.total_count + 0 if build_token_query(query.condition) else Company.total_count
-    )
-    if cursor:
-        after = CompanyCursor.decode(cursor)
-        statement = statement.where(tuple_(total_count, Company.id) < (after.total_count, after.id))
-    statement = statement.order_by(total_count.desc(), Company.id.desc()).limit(limit + 1)
-    companies = session.scalars(statement).all()
-    if len(companies) <= limit:
+    ids = list_ids(query.condition, CompanyCursor.decode(cursor) if cursor else None)
+    if not ids:
+        return CompanyMatches([])
+    companies = list_companies_by_id(session, ids[:limit])
+    companies.sort(key=lambda company: ids.index(company.id))
+    if len(ids) <= limit:
         return CompanyMatches(companies)
-    last = companies[limit - 1]
-    return CompanyMatches(companies[:limit], CompanyCursor(last.total_count, last.id).encode())
+    last = companies[-1]
+    return CompanyMatches(companies, CompanyCursor(last.total_count, last.id).encode())
 
 
-def _select_matches(condition: Condition) -> Select[Company]:
-    statement = select(Company).where(match_condition(Company.__table__, condition))
-    if token_query := build_token_query(condition):
-        return statement.where(match_indexed_tokens(Company.__table__, token_query))
-    return statement
+def _list_ids(
+    session: Session, limit: int, condition: Condition, after: CompanyCursor | None
+) -> list[str]:
+    parameters = Parameters()
+    remaining = f"SELECT * FROM companies WHERE {_match_cursor(after, parameters)}"
+
+    def list_matches(candidates: str) -> list[str]:
+        statement = f"""
+            SELECT id FROM ({candidates}) AS candidates
+            WHERE {match_condition(condition, parameters)}
+            {_LARGEST_FIRST} LIMIT {parameters.bind_value(limit)}
+        """
+        return list(parameters.execute_statement(session, statement).scalars())
+
+    ids = list_matches(f"{remaining} {_LARGEST_FIRST} LIMIT {LARGEST_COMPANY_COUNT}")
+    if len(ids) == limit:
+        return ids
+    has_tokens = match_indexed_terms(list_token_terms(condition), parameters)
+    # OFFSET 0 keeps the planner off the size index, all of which a rare name would have to read.
+    return list_matches(f"{remaining} AND {has_tokens} OFFSET 0")
+
+
+def _match_cursor(after: CompanyCursor | None, parameters: Parameters) -> str:
+    if after is None:
+        return "true"
+    total_count, company_id = map(parameters.bind_value, [after.total_count, after.id])
+    return f"(total_count, id) < ({total_count}, {company_id})"

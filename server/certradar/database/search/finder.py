@@ -1,93 +1,95 @@
-"""Lists and counts the records that meet a condition."""
+"""Chooses the scan that suits a selection."""
 
-from collections.abc import Mapping
-from datetime import date
+from dataclasses import replace
 from functools import cached_property
 
-from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
-from certradar.database.certifications import NEWEST_FIRST
-from certradar.database.models import Certification
-from certradar.database.search.statements import (
-    Selection,
-    select_ids_by_date,
-    select_ids_by_discovery,
-    select_ids_by_window,
-    select_match_date,
+from certradar.database.certifications import get_discovery_range
+from certradar.database.daily_counts import get_stored_range
+from certradar.database.search.probes import (
+    FrequentMatches,
+    Probe,
+    RareMatches,
+    estimate_newest_year,
+    probe_matches,
+)
+from certradar.database.search.scans import (
+    scan_date_index,
+    scan_discovery_index,
+    scan_ids,
+    scan_windows,
 )
 from certradar.domain.periods import DateRange
 from certradar.domain.search.conditions import Condition
-from certradar.domain.search.cursors import RecordCursor
-from certradar.domain.search.filters import SearchFilters, build_filter_query
-from certradar.domain.search.token_query import build_token_query, intersect_queries
-from certradar.domain.search.windows import (
-    get_probe_window_limit,
-    list_probe_window_queries,
-    list_window_queries,
-)
+from certradar.domain.search.filters import SearchFilters
+from certradar.domain.search.selection import Selection
+from certradar.domain.search.windows import list_discovery_windows, list_windows
+
+# Reading every window of such a range costs less than probing it.
+MAX_UNPROBED_DAY_COUNT = 366
 
 
 class RecordFinder:
-    """Serves one request, and remembers the dates that it has looked up."""
+    """Serves one request, and remembers its probes."""
 
     def __init__(self, session: Session) -> None:
         self._session = session
-        self._match_dates: dict[Condition, date | None] = {}
+        self._probes: dict[Selection, Probe] = {}
 
-    def list_records(
-        self,
-        condition: Condition,
-        filters: SearchFilters,
-        limit: int,
-        after: RecordCursor | None = None,
-    ) -> list[Certification]:
-        ids, parameters = self._select_ids(
-            Selection(condition, filters, limit, is_ordered=True, after=after)
+    def list_ids(self, selection: Selection, limit: int) -> list[str]:
+        """Return the newest `limit` matches, newest first."""
+        return self._find_ids(selection, limit, is_ordered=True)
+
+    def count_matches(self, selection: Selection, limit: int) -> int:
+        return len(self._find_ids(selection, limit, is_ordered=False))
+
+    def has_match(self, condition: Condition) -> bool:
+        return self._probe_matches(Selection(condition)) != RareMatches(ids=())
+
+    def narrow_filters(self, condition: Condition, filters: SearchFilters) -> SearchFilters:
+        """Add the ids of rare matches to `filters`, so that no subset of them is searched again."""
+        probe = self._probes.get(Selection(condition))
+        selection = Selection(condition, filters)
+        if not isinstance(probe, RareMatches) and self._should_probe(selection):
+            probe = self._probe_matches(selection)
+        if isinstance(probe, RareMatches):
+            return replace(filters, included_ids=probe.ids)
+        return filters
+
+    def _find_ids(self, selection: Selection, limit: int, *, is_ordered: bool) -> list[str]:
+        session, filters = self._session, selection.filters
+        if filters.included_ids is not None:
+            return scan_ids(session, selection, filters.included_ids, limit)
+        if not selection.token_terms:
+            scan_index = scan_discovery_index if filters.discovered_after else scan_date_index
+            return scan_index(session, selection, limit)
+        probe = self._probe_matches(selection) if self._should_probe(selection) else None
+        if isinstance(probe, RareMatches):
+            return list(probe.ids[:limit])
+        windows = self._list_windows(selection, probe)
+        return list(scan_windows(session, selection, windows, limit, is_ordered=is_ordered))
+
+    def _list_windows(self, selection: Selection, probe: FrequentMatches | None) -> list[str]:
+        if discovered_after := selection.filters.discovered_after:
+            return list_discovery_windows(get_discovery_range(self._session, discovered_after))
+        date_range = selection.get_date_range(self._stored_range)
+        if probe is None or probe.has_match_in_last_month:
+            return list_windows(date_range, date_range.end.year)
+        return list_windows(date_range, estimate_newest_year(self._session, selection, date_range))
+
+    def _should_probe(self, selection: Selection) -> bool:
+        return (
+            selection.filters.discovered_after is None
+            and bool(selection.token_terms)
+            and selection.get_date_range(self._stored_range).day_count > MAX_UNPROBED_DAY_COUNT
         )
-        statement = select(Certification).where(Certification.id.in_(ids)).order_by(*NEWEST_FIRST)
-        return list(self._session.scalars(statement, parameters))
 
-    def count_records(self, condition: Condition, filters: SearchFilters, limit: int) -> int:
-        ids, parameters = self._select_ids(Selection(condition, filters, limit, is_ordered=False))
-        statement = select(func.count()).select_from(ids.subquery())
-        return self._session.execute(statement, parameters).scalar_one()
-
-    def find_date_limit(self, condition: Condition) -> date | None:
-        """Return a date shortly after the newest match of `condition`, or None if it has none."""
-        if condition not in self._match_dates:
-            parameters = {
-                "token_query": build_token_query(condition),
-                "window_queries": list_probe_window_queries(self._stored_range),
-            }
-            self._match_dates[condition] = self._session.scalar(
-                select_match_date(condition), parameters
-            )
-        match_date = self._match_dates[condition]
-        return get_probe_window_limit(match_date) if match_date else None
-
-    def _select_ids(self, selection: Selection) -> tuple[Select[str], Mapping[str, object]]:
-        filters = selection.filters
-        if filters.discovered_after:
-            return select_ids_by_discovery(selection), {}
-        token_query = intersect_queries(
-            [build_token_query(selection.condition), build_filter_query(filters)]
-        )
-        if token_query is None:
-            return select_ids_by_date(selection), {}
-        window_queries = list_window_queries(self._get_searched_range(selection))
-        parameters = {"token_query": token_query, "window_queries": window_queries}
-        return select_ids_by_window(selection), parameters
-
-    def _get_searched_range(self, selection: Selection) -> DateRange:
-        stored, requested = self._stored_range, selection.filters.date_range
-        cursor_date = selection.after.cert_date if selection.after else date.max
-        return DateRange(
-            max(stored.start, requested.start), min(stored.end, requested.end, cursor_date)
-        )
+    def _probe_matches(self, selection: Selection) -> Probe:
+        if selection not in self._probes:
+            self._probes[selection] = probe_matches(self._session, selection, self._stored_range)
+        return self._probes[selection]
 
     @cached_property
     def _stored_range(self) -> DateRange:
-        statement = select(func.min(Certification.cert_date), func.max(Certification.cert_date))
-        start, end = self._session.execute(statement).one()
-        return DateRange(start or date.max, end or date.min)
+        return get_stored_range(self._session)

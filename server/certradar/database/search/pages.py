@@ -5,11 +5,13 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
+from certradar.database.certifications import list_certifications_by_id
 from certradar.database.models import Certification
 from certradar.database.search.finder import RecordFinder
 from certradar.domain.search.conditions import MATCH_ALL, Condition
 from certradar.domain.search.cursors import EXACT_NUMBER_RANK, RecordCursor
 from certradar.domain.search.filters import SearchFilters
+from certradar.domain.search.selection import Selection
 
 
 @dataclass(frozen=True, slots=True)
@@ -20,6 +22,7 @@ class RecordPage:
 
 
 def load_page(
+    session: Session,
     finder: RecordFinder,
     tiers: Sequence[Condition],
     filters: SearchFilters,
@@ -34,8 +37,8 @@ def load_page(
         missing_count = limit + 1 - len(ranked)
         if missing_count > 0 and (cursor is None or cursor.rank <= rank):
             after = cursor if cursor and cursor.rank == rank else None
-            records = finder.list_records(condition, filters, missing_count, after)
-            ranked += [(rank, record) for record in records]
+            if ids := finder.list_ids(Selection(condition, filters, after), missing_count):
+                ranked += [(rank, record) for record in list_certifications_by_id(session, ids)]
     return RecordPage(
         items=[record for _, record in ranked[:limit]],
         next_cursor=_encode_cursor(*ranked[limit - 1]) if len(ranked) > limit else None,
@@ -46,7 +49,7 @@ def load_page(
 def list_company_records(session: Session, company_id: str, limit: int) -> RecordPage:
     """Return the company's newest records, with a cursor that a search of the company continues."""
     filters = SearchFilters(company_id=company_id)
-    return load_page(RecordFinder(session), [MATCH_ALL], filters, limit=limit)
+    return load_page(session, RecordFinder(session), [MATCH_ALL], filters, limit=limit)
 
 
 def _list_after(

@@ -5,18 +5,20 @@ from dataclasses import replace
 
 from sqlalchemy.orm import Session
 
+from certradar.database.certifications import list_certifications_by_id
 from certradar.database.models import Certification, Recall
 from certradar.database.recalls import list_recalls
 from certradar.database.search.finder import RecordFinder
 from certradar.database.search.numbers import find_number_matches
 from certradar.database.search.pages import RecordPage, load_page
 from certradar.domain.cert_numbers import get_number_family
-from certradar.domain.search.conditions import Condition, ModelIn
+from certradar.domain.search.conditions import ModelIn
 from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters
 from certradar.domain.search.hangul import switch_keyboard_layout
 from certradar.domain.search.numbers import extract_numbers, list_model_prefixes
 from certradar.domain.search.query import parse_query, relax_query
+from certradar.domain.search.selection import Selection
 from certradar.domain.search.tiers import SearchSort, list_tiers
 from certradar.domain.search.vocabulary import load_record_vocabulary
 
@@ -36,15 +38,15 @@ class RecordSearch:
         self.cert_number = next(iter(extract_numbers(text)), None)
         # The filters play no part: on a day with no 전지, that word must not start to match 전진.
         self.query = relax_query(
-            parse_query(text, self._vocabulary), self._vocabulary, self._has_match
+            parse_query(text, self._vocabulary), self._vocabulary, self._finder.has_match
         )
 
     def load_page(self, sort: SearchSort, limit: int, cursor: str | None) -> RecordPage:
-        filters = self._narrow_filters()
         return load_page(
+            self._session,
             self._finder,
-            list_tiers(self.query, sort) if filters else [],
-            filters or self._filters,
+            list_tiers(self.query, sort),
+            self._narrow_filters(),
             limit=limit,
             exact_matches=self._numbers.exact,
             cursor=RecordCursor.decode(cursor) if cursor else None,
@@ -52,19 +54,16 @@ class RecordSearch:
 
     def count_records(self, limit: int) -> int:
         """Return the number of records on all pages together, or `limit` if there are more."""
-        count = len(self._numbers.exact)
-        if filters := self._narrow_filters():
-            count += self._finder.count_records(self.query.condition, filters, limit)
-        return min(count, limit)
+        selection = Selection(self.query.condition, self._narrow_filters())
+        return min(len(self._numbers.exact) + self._finder.count_matches(selection, limit), limit)
 
     def list_similar_records(self) -> Sequence[Certification]:
         """Return the look-alikes of a number, or else the models that a retail code starts with."""
         if self._numbers.look_alikes:
             return self._numbers.look_alikes[:MAX_SIMILAR_COUNT]
         if models := list_model_prefixes(self._text):
-            return self._finder.list_records(
-                ModelIn(tuple(models)), SearchFilters(), MAX_SIMILAR_COUNT
-            )
+            ids = self._finder.list_ids(Selection(ModelIn(tuple(models))), MAX_SIMILAR_COUNT)
+            return list_certifications_by_id(self._session, ids)
         return []
 
     def suggest_query(self) -> str | None:
@@ -73,9 +72,8 @@ class RecordSearch:
         if text is None or not self.query.words:
             return None
         query = parse_query(text, self._vocabulary)
-        if not query.words or not self._has_match(query.condition):
-            return None
-        return text if self._finder.count_records(query.condition, self._filters, limit=1) else None
+        selection = Selection(query.condition, self._filters)
+        return text if query.words and self._finder.count_matches(selection, limit=1) else None
 
     def list_unlinked_recalls(self) -> Sequence[Recall]:
         """Return the recalls of a typed number that has no record to show them on."""
@@ -83,16 +81,9 @@ class RecordSearch:
             return []
         return list_recalls(self._session, self.cert_number, get_number_family(self.cert_number))
 
-    def _narrow_filters(self) -> SearchFilters | None:
-        """Return the filters of the records after the exact matches, or None if there are none."""
+    def _narrow_filters(self) -> SearchFilters:
+        """Return the filters of the records that follow the exact matches."""
         filters = replace(
             self._filters, excluded_ids=tuple(record.id for record in self._numbers.exact)
         )
-        if not self.query.words:
-            return filters
-        # The small windows then start at the newest match, which may be years old.
-        date_limit = self._finder.find_date_limit(self.query.condition)
-        return filters.limit_dates(date_limit) if date_limit else None
-
-    def _has_match(self, condition: Condition) -> bool:
-        return self._finder.find_date_limit(condition) is not None
+        return self._finder.narrow_filters(self.query.condition, filters)

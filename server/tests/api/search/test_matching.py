@@ -14,6 +14,13 @@ def test_model_matches_whatever_the_case_width_spaces_and_dashes(
     assert find_values("modelName", q) == ["SM-S938N"]
 
 
+@pytest.mark.parametrize(("name", "q"), [("Xi'an", "Xi’an"), ("Men’s", "men's"), ('TV 55"', "55”")])
+def test_curly_and_straight_quotes_match_each_other(find_values, create_certification, name, q):
+    create_certification(model_name=name)
+
+    assert find_values("modelName", q) == [name]
+
+
 def test_decomposed_hangul_matches(find_values, create_certification):
     create_certification(product_name="전기충전기")
 
