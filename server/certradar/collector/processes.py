@@ -1,5 +1,6 @@
 """A process pool whose processes end with their parent."""
 
+import gc
 import multiprocessing
 import os
 from concurrent.futures import ProcessPoolExecutor
@@ -9,10 +10,12 @@ from threading import Thread
 def create_process_pool(process_count: int) -> ProcessPoolExecutor:
     # A forked process would inherit the connections that hold the run locks.
     context = multiprocessing.get_context("spawn")
-    return ProcessPoolExecutor(process_count, context, initializer=_start_parent_monitor)
+    return ProcessPoolExecutor(process_count, context, initializer=_initialize_process)
 
 
-def _start_parent_monitor() -> None:
+def _initialize_process() -> None:
+    # The garbage collector would otherwise traverse the imported modules again and again.
+    gc.freeze()
     Thread(target=_exit_after_parent, daemon=True).start()
 
 

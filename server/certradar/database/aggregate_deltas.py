@@ -58,17 +58,8 @@ def select_stat_share_deltas(period_end_date: date) -> SelectBase:
 
 def select_period_move_deltas(old_end_date: date, new_end_date: date) -> SelectBase:
     """Select the `StatShare` deltas of the stored records that enter or leave a period."""
-    records = (
-        select(
-            Certification.source,
-            Certification.cert_date,
-            Certification.category,
-            Certification.country_of_origin,
-            Certification.company_id,
-        )
-        .where(Certification.cert_date.in_(list_reassigned_dates(old_end_date, new_end_date)))
-        .cte("records")
-    )
+    dates = list_reassigned_dates(old_end_date, new_end_date)
+    records = select(Certification.__table__).where(Certification.cert_date.in_(dates)).subquery()
     periods = _build_periods([(old_end_date, -1), (new_end_date, 1)])
     return _select_stat_shares(records, periods, periods.c.delta)
 
@@ -92,17 +83,28 @@ def _build_periods(deltas_by_end_date: Iterable[tuple[date, int]]) -> FromClause
 def _select_stat_shares(
     records: FromClause, periods: FromClause, delta: ColumnElement[int]
 ) -> SelectBase:
+    rows = (
+        select(
+            records.c.source,
+            records.c.category,
+            records.c.country_of_origin,
+            records.c.company_id,
+            periods.c.period,
+            delta,
+        )
+        .where(records.c.cert_date.between(periods.c.start_date, periods.c.end_date))
+        .cte("records_by_period")
+    )
     keys_by_scope = {
-        StatScope.CATEGORY: records.c.category,
-        StatScope.COUNTRY: _get_country_key(records),
-        StatScope.COMPANY: records.c.company_id,
+        StatScope.CATEGORY: rows.c.category,
+        StatScope.COUNTRY: _get_country_key(rows),
+        StatScope.COMPANY: rows.c.company_id,
     }
-    is_in_period = records.c.cert_date.between(periods.c.start_date, periods.c.end_date)
     return union_all(
         *(
-            select(literal(scope.value), source, periods.c.period, key, delta).where(is_in_period)
+            select(literal(scope.value), source, rows.c.period, key, rows.c.delta)
             for scope, key in keys_by_scope.items()
-            for source in (records.c.source, literal(ALL_SOURCES))
+            for source in (rows.c.source, literal(ALL_SOURCES))
         )
     )
 
