@@ -7,6 +7,7 @@ from certradar.collector.file_scan import scan_file
 from certradar.collector.imports import IMPORT_LOCK, store_scanned_file
 from certradar.collector.progress import ignore_progress
 from certradar.collector.run_state import RunRecorder, claim_runs
+from certradar.database.deferred_indexes import create_missing_indexes
 from certradar.database.engine import SessionFactory
 from certradar.database.models import SyncRun
 from certradar.database.sync_runs import list_upload_runs
@@ -20,6 +21,7 @@ def import_pending_uploads(session_factory: SessionFactory, clock: Clock) -> Non
     with claim_runs(session_factory, IMPORT_LOCK) as is_claimed:
         if not is_claimed:
             return
+        create_missing_indexes(session_factory)
         with session_factory() as session:
             upload_runs = list_upload_runs(session)
         for run in upload_runs:

@@ -30,7 +30,10 @@ _TABLE_NAMES = ", ".join(Base.metadata.tables)
 
 def analyze_tables(session: Session) -> None:
     """Refresh the planner's statistics after a bulk load, without waiting for autovacuum."""
-    session.execute(text(f"ANALYZE {_TABLE_NAMES}"))
+    for table in Base.metadata.sorted_tables:
+        # No plan depends on the statistics of the tokens, which take the longest to compute.
+        names = [column.name for column in table.columns if column.name != "search_tokens"]
+        session.execute(text(f"ANALYZE {table.name} ({', '.join(names)})"))
 
 
 def vacuum_tables(session_factory: SessionFactory) -> None:

@@ -3,8 +3,7 @@ from datetime import date
 import pytest
 from sqlalchemy import func, select
 
-from certradar.collector import file_scan, imports
-from certradar.collector.imports import run_import
+from certradar.collector import file_scan, partitions
 from certradar.database.models import Recall
 from certradar.domain.enums import Source, Status
 from certradar.sources.errors import ImportFileError
@@ -14,16 +13,7 @@ from tests.collector.import_files import (
     build_certification_line,
     build_certification_lines,
     format_recall_line,
-    write_csv,
 )
-
-
-@pytest.fixture
-def import_lines(session_factory, clock, tmp_path):
-    def import_lines(lines, **options):
-        return run_import(session_factory, write_csv(tmp_path / "kc.csv", lines, **options), clock)
-
-    return import_lines
 
 
 def test_second_import_of_a_file_inserts_nothing(import_lines):
@@ -70,7 +60,7 @@ def test_last_row_with_the_latest_date_wins_at_any_partition_size(
 
 
 def test_aggregates_count_every_batch_of_a_partition(monkeypatch, import_lines, client):
-    monkeypatch.setattr(imports, "IMPORT_BATCH_SIZE", 7)
+    monkeypatch.setattr(partitions, "IMPORT_BATCH_SIZE", 7)
 
     import_lines(build_certification_lines(30))
 

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import Index, UniqueConstraint, exists, or_, text
+from sqlalchemy import Index, exists, or_, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from certradar.database.models.base import Base, KeyText
@@ -14,7 +14,6 @@ from certradar.domain.enums import Category, RecordOrigin, Source, Status, Statu
 class Certification(CertificationSearchColumns, Base):
     __tablename__ = "certifications"
     __table_args__ = (
-        UniqueConstraint("source", "cert_number"),
         Index(None, "cert_date", "id"),
         Index(None, "company_id", "cert_date", "id"),
         Index(None, "number_family", postgresql_where=text("number_family IS NOT NULL")),
@@ -24,6 +23,7 @@ class Certification(CertificationSearchColumns, Base):
         build_token_index("certifications"),
     )
 
+    # A hash of (source, cert_number), which makes that pair unique.
     id: Mapped[KeyText] = mapped_column(primary_key=True)
 
     # The agency's values: one column per field of `SourceRecord`.
