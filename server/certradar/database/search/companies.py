@@ -8,14 +8,11 @@ from sqlalchemy.orm import Session
 
 from certradar.database.companies import list_companies_by_id
 from certradar.database.models import Company
-from certradar.database.search.conditions import (
-    match_condition,
-    match_indexed_terms,
-)
+from certradar.database.search.conditions import match_condition, match_indexed_terms
 from certradar.database.search.parameters import Parameters
 from certradar.domain.search.conditions import Condition
 from certradar.domain.search.cursors import CompanyCursor
-from certradar.domain.search.query import parse_query, relax_query
+from certradar.domain.search.query import resolve_query
 from certradar.domain.search.token_query import list_token_terms
 from certradar.domain.search.vocabulary import load_company_vocabulary
 
@@ -35,12 +32,12 @@ def search_companies(
     session: Session, text: str, limit: int, cursor: str | None = None
 ) -> CompanyMatches:
     """Return a page of the companies that match `text`, largest first. Blank `text` lists all."""
-    vocabulary = load_company_vocabulary()
     list_ids = cache(partial(_list_ids, session, limit + 1))
-    query = relax_query(
-        parse_query(text, vocabulary, min_length=1),
-        vocabulary,
+    query = resolve_query(
+        text,
+        load_company_vocabulary(),
         has_match=lambda condition: bool(list_ids(condition, None)),
+        min_length=1,
     )
     ids = list_ids(query.condition, CompanyCursor.decode(cursor) if cursor else None)
     if not ids:

@@ -17,7 +17,7 @@ from certradar.domain.search.cursors import RecordCursor
 from certradar.domain.search.filters import SearchFilters
 from certradar.domain.search.hangul import switch_keyboard_layout
 from certradar.domain.search.numbers import extract_numbers, list_model_prefixes
-from certradar.domain.search.query import parse_query, relax_query
+from certradar.domain.search.query import parse_query, resolve_query
 from certradar.domain.search.selection import Selection
 from certradar.domain.search.tiers import SearchSort, list_tiers
 from certradar.domain.search.vocabulary import load_record_vocabulary
@@ -37,9 +37,7 @@ class RecordSearch:
         self._numbers = find_number_matches(session, text)
         self.cert_number = next(iter(extract_numbers(text)), None)
         # The filters play no part: on a day with no 전지, that word must not start to match 전진.
-        self.query = relax_query(
-            parse_query(text, self._vocabulary), self._vocabulary, self._finder.has_match
-        )
+        self.query = resolve_query(text, self._vocabulary, self._finder.has_match)
 
     def load_page(self, sort: SearchSort, limit: int, cursor: str | None) -> RecordPage:
         return load_page(

@@ -47,13 +47,23 @@ def parse_query(
     return TextQuery(tuple(words), require_any(expanded.condition, *numbers), expanded.added_terms)
 
 
-def relax_query(
-    query: TextQuery, vocabulary: Vocabulary, has_match: Callable[[Condition], bool]
+def resolve_query(
+    text: str,
+    vocabulary: Vocabulary,
+    has_match: Callable[[Condition], bool],
+    *,
+    min_length: int = MIN_QUERY_LENGTH,
 ) -> TextQuery:
-    """While nothing matches, drop the optional words, then read the last syllable as incomplete."""
-    words = drop_optional_words(query.words)
-    if words and words != query.words and not has_match(query.condition):
-        query = parse_query(" ".join(words), vocabulary)
+    """Parse `text`, and relax it while nothing matches.
+
+    The optional words are dropped first, if `min_length` characters remain. Then the last syllable
+    is read as incomplete.
+    """
+    query = parse_query(text, vocabulary, min_length=min_length)
+    required_words = drop_optional_words(query.words)
+    can_drop_words = required_words != query.words and len("".join(required_words)) >= min_length
+    if can_drop_words and not has_match(query.condition):
+        query = parse_query(" ".join(required_words), vocabulary, min_length=min_length)
     expanded = expand_incomplete_words(query.words, vocabulary)
     if expanded is None or has_match(query.condition):
         return query

@@ -17,6 +17,15 @@ def test_company_list_matches_name_initials_and_alias(client, create_certificati
     assert get_names(companies) == ["삼성전자(주)"]
 
 
+@pytest.mark.parametrize("q", ["주식회사 빛", "주식회사 ㅂ"])
+def test_one_character_matches_after_another_legal_form(client, create_certification, q):
+    create_certification(company_name="(주)빛")
+
+    companies = client.get("/companies", params={"q": q}).json()["items"]
+
+    assert get_names(companies) == ["(주)빛"]
+
+
 def test_company_query_of_only_dashes_matches_nothing(client, create_certification):
     create_certification(company_name="한빛전자")
 

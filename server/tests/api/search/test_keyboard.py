@@ -21,6 +21,18 @@ def test_incomplete_last_syllable_matches(find_values, create_certification, q, 
     assert find_values("productName", q) == [product_name]
 
 
+@pytest.mark.parametrize(
+    ("q", "company_name"),
+    [("(주)ㄴ", "(주)누리"), ("㈜눌", "(주)누리"), ("주식회사 ㄴ", "주식회사 누리")],
+)
+def test_incomplete_first_syllable_after_a_legal_form_matches(
+    find_values, create_certification, q, company_name
+):
+    create_certification(company_name=company_name)
+
+    assert find_values("companyName", q) == [company_name]
+
+
 def test_incomplete_syllable_matches_only_what_it_can_become(find_values, create_certification):
     create_certification(product_name="충격 드릴")
 
