@@ -20,7 +20,10 @@ from certradar.domain.text import normalize_text
 MAX_EXPANDED_WORD_COUNT = 8
 MAX_ABBREVIATION_LENGTH = 3
 
-_OPTIONAL_WORD = regex.compile(r"\S+ ?:|주식회사|유한회사|\([주유]\)")
+# A colon after a digit belongs to a ratio, such as the scale 1:18 of a toy car.
+_CAPTION = r"\S*[^\s\d] ?:"
+_LEGAL_FORM = r"주식회사|유한회사|\([주유]\)"
+_OPTIONAL_WORD = regex.compile(f"{_CAPTION}|{_LEGAL_FORM}")
 
 
 @dataclass(frozen=True, slots=True)

@@ -137,6 +137,14 @@ def test_caption_or_legal_form_is_dropped_when_nothing_matches(
     assert find_values("modelName", q) == ["HB-100"]
 
 
+@pytest.mark.parametrize(("q", "expected"), [("1:24", []), ("모델명:1:18", ["1:18 RC"])])
+def test_ratio_is_not_a_caption(find_values, create_certification, q, expected):
+    create_certification(model_name="1:18 RC")
+    create_certification(model_name="HB-1824")
+
+    assert find_values("modelName", q) == expected
+
+
 def test_legal_form_is_kept_when_it_matches(find_values, create_certification):
     create_certification(company_name="(주)한빛")
     create_certification(company_name="한빛상회")
