@@ -6,7 +6,7 @@ from certradar.sources.errors import ImportFileError, SourceError
 
 
 class CollectorError(Exception):
-    """A run cannot start."""
+    """A run cannot start or continue."""
 
 
 def describe_error(error: BaseException) -> str:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from more_itertools import chunked
 from sqlalchemy import URL
 
-from certradar.collector.processes import create_process_pool
+from certradar.collector.processes import block_stop_signals, create_process_pool
 from certradar.collector.run_state import RunRecorder, add_counts
 from certradar.database.engine import create_batch_engine, create_session_factory, get_database_url
 from certradar.database.models import SyncRun
@@ -23,10 +23,12 @@ def store_partitions(recorder: RunRecorder, file: RecordFile, row_masks: list[by
     """Store the first partition in this process, so that a file of one starts no other."""
     run_arguments = (get_database_url(recorder.session_factory), recorder.clock, recorder.run_id)
     with create_process_pool(len(row_masks)) as pool:
-        futures = [
-            pool.submit(_run_partition_process, *run_arguments, file, row_mask)
-            for row_mask in row_masks[1:]
-        ]
+        # Ctrl-C and process managers signal the whole process group.
+        with block_stop_signals():
+            futures = [
+                pool.submit(_run_partition_process, *run_arguments, file, row_mask)
+                for row_mask in row_masks[1:]
+            ]
         _store_partition(recorder, file, row_masks[0])
         for future in futures:
             future.result()

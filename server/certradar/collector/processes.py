@@ -1,26 +1,49 @@
-"""A process pool whose processes end with their parent."""
+"""A process pool whose processes never outlive the block that started them."""
 
 import gc
 import multiprocessing
 import os
-from concurrent.futures import ProcessPoolExecutor
+import signal
+from collections.abc import Iterator
+from concurrent.futures import BrokenExecutor, ProcessPoolExecutor
+from contextlib import contextmanager
+from multiprocessing.connection import Connection
 from threading import Thread
 
+from certradar.collector.errors import CollectorError
 
-def create_process_pool(process_count: int) -> ProcessPoolExecutor:
+
+@contextmanager
+def create_process_pool(process_count: int) -> Iterator[ProcessPoolExecutor]:
+    """Yield a pool whose processes exit with the block, without finishing their calls."""
     # A forked process would inherit the connections that hold the run locks.
     context = multiprocessing.get_context("spawn")
-    return ProcessPoolExecutor(process_count, context, initializer=_initialize_process)
+    # The processes exit when the pipe closes, which it also does when their parent is killed.
+    pipe_reader, pipe_writer = context.Pipe(duplex=False)
+    pool = ProcessPoolExecutor(process_count, context, _initialize_process, (pipe_reader,))
+    try:
+        with pool, pipe_reader, pipe_writer:
+            yield pool
+    except BrokenExecutor as error:
+        raise CollectorError("a child process was killed, possibly for lack of memory") from error
 
 
-def _initialize_process() -> None:
+@contextmanager
+def block_stop_signals() -> Iterator[None]:
+    """Processes that the block starts leave SIGINT and SIGTERM to their parent."""
+    previous_mask = signal.pthread_sigmask(signal.SIG_BLOCK, {signal.SIGINT, signal.SIGTERM})
+    try:
+        yield
+    finally:
+        signal.pthread_sigmask(signal.SIG_SETMASK, previous_mask)
+
+
+def _initialize_process(pipe_reader: Connection) -> None:
     # The garbage collector would otherwise traverse the imported modules again and again.
     gc.freeze()
-    Thread(target=_exit_after_parent, daemon=True).start()
+    Thread(target=_exit_on_close, args=[pipe_reader], daemon=True).start()
 
 
-def _exit_after_parent() -> None:
-    # A killed parent has released its run lock, so another run may start to write the same rows.
-    if parent := multiprocessing.parent_process():
-        parent.join()
-        os._exit(1)
+def _exit_on_close(pipe_reader: Connection) -> None:
+    pipe_reader.poll(timeout=None)
+    os._exit(1)
