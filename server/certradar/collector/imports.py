@@ -7,9 +7,7 @@ from certradar.collector.partitions import store_partitions
 from certradar.collector.progress import ProgressCallback, ignore_progress
 from certradar.collector.run_state import RunRecorder, add_counts, claim_runs
 from certradar.database.deferred_indexes import create_missing_indexes, drop_indexes_if_empty
-from certradar.database.engine import (
-    SessionFactory,
-)
+from certradar.database.engine import SessionFactory
 from certradar.database.maintenance import analyze_tables
 from certradar.database.models import SyncRun
 from certradar.database.recalls import store_recalls
@@ -46,21 +44,21 @@ def store_scanned_file(recorder: RunRecorder, scan: FileScan) -> None:
         run.source = scan.file.source
         run.fetched += scan.superseded_row_count
     recorder.report_rejected_rows(scan.first_rejected_rows, scan.rejected_row_count)
-    if isinstance(scan.file, RecallFile):
-        _store_recalls(recorder, scan.file)
-    else:
-        _store_records(recorder, scan.file, scan.partition_masks)
+    try:
+        if isinstance(scan.file, RecallFile):
+            _store_recalls(recorder, scan.file)
+        else:
+            _store_records(recorder, scan.file, scan.partition_masks)
+    finally:
+        create_missing_indexes(recorder.session_factory)
     with recorder.session_factory.begin() as session:
         analyze_tables(session)
 
 
 def _store_records(recorder: RunRecorder, file: RecordFile, row_masks: list[bytearray]) -> None:
-    try:
-        if file.row_count >= MIN_DEFERRED_INDEX_ROW_COUNT:
-            drop_indexes_if_empty(recorder.session_factory)
-        store_partitions(recorder, file, row_masks)
-    finally:
-        create_missing_indexes(recorder.session_factory)
+    if file.row_count >= MIN_DEFERRED_INDEX_ROW_COUNT:
+        drop_indexes_if_empty(recorder.session_factory)
+    store_partitions(recorder, file, row_masks)
 
 
 def _store_recalls(recorder: RunRecorder, file: RecallFile) -> None:

@@ -6,7 +6,7 @@ from certradar.collector.partitions import PROGRESS_PHASE
 from certradar.collector.uploads import import_pending_uploads
 from certradar.database.deferred_indexes import drop_indexes_if_empty
 from certradar.database.models import Certification
-from tests.collector.import_files import build_certification_lines
+from tests.collector.import_files import RECALL_HEADER, build_certification_lines
 
 INDEX_NAMES = {index.name for index in Certification.__table__.indexes}
 
@@ -59,6 +59,16 @@ def test_interrupted_first_load_ends_with_every_index(import_lines, load_index_n
 
     with pytest.raises(KeyboardInterrupt):
         import_lines(build_certification_lines(3), interrupt_storing)
+
+    assert load_index_names() == INDEX_NAMES
+
+
+def test_recall_import_builds_the_indexes_of_a_killed_first_load(
+    session_factory, import_lines, load_index_names
+):
+    drop_indexes_if_empty(session_factory)
+
+    import_lines([], header=RECALL_HEADER)
 
     assert load_index_names() == INDEX_NAMES
 
