@@ -14,6 +14,9 @@ def detect_encoding(path: Path) -> str:
     """Return the encoding of `path`, raising `ImportFileError` when it is not a text file."""
     with path.open("rb") as file:
         sample = file.read(_SAMPLE_BYTE_COUNT)
+        # ASCII, such as a saved page's style sheet, does not tell UTF-8 from CP949.
+        while sample.isascii() and (next_sample := file.read(_SAMPLE_BYTE_COUNT)):
+            sample = next_sample
     result = chardet.detect(sample, include_encodings=_ENCODINGS, no_match_encoding=None)
     if result["encoding"] is None:
         raise ImportFileError(

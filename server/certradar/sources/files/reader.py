@@ -6,11 +6,13 @@ from datetime import date
 from itertools import compress
 from pathlib import Path
 
+from more_itertools import padded
+
 from certradar.domain.enums import RecordOrigin, Source
 from certradar.domain.records import SourceRecall, SourceRecord
 from certradar.sources.files.dates import resolve_dates
 from certradar.sources.files.formats import KC_RECALLS
-from certradar.sources.files.table import open_table
+from certradar.sources.files.table import FileVersion, open_table
 from certradar.sources.kc.recalls import build_recall
 from certradar.sources.results import RejectedRow
 from certradar.sources.rows import RawRow, build_record
@@ -19,6 +21,7 @@ from certradar.sources.rows import RawRow, build_record
 @dataclass(frozen=True, kw_only=True)
 class _ImportFile:
     path: Path
+    version: FileVersion
     source: Source
     row_count: int
     iso_dates_by_text: Mapping[str, str]
@@ -26,7 +29,7 @@ class _ImportFile:
 
     def _read_rows(self) -> Iterator[RawRow | RejectedRow]:
         """Yield the file's rows with their dates respelled in ISO 8601."""
-        with open_table(self.path) as table:
+        with open_table(self.path, self.version) as table:
             field_name = table.file_format.date_field_name
             for row in table.rows:
                 if isinstance(row, RawRow):
@@ -41,7 +44,8 @@ class RecordFile(_ImportFile):
 
     def read_records(self, row_mask: Iterable[int]) -> Iterator[SourceRecord]:
         """Yield the valid rows whose flag in `row_mask` is set, without validating the others."""
-        rows = map(self._build_record, compress(self._read_rows(), row_mask))
+        # The padding lets a file that has grown be read to its end, where the change is detected.
+        rows = map(self._build_record, compress(self._read_rows(), padded(row_mask, False)))
         return (row for row in rows if isinstance(row, SourceRecord))
 
     def _build_record(self, row: RawRow | RejectedRow) -> SourceRecord | RejectedRow:
@@ -75,6 +79,7 @@ def open_import_file(path: Path, today: date) -> RecordFile | RecallFile:
     file_type = RecallFile if file_format is KC_RECALLS else RecordFile
     return file_type(
         path=path,
+        version=table.file_version,
         source=file_format.source,
         row_count=row_count,
         iso_dates_by_text={text: day.isoformat() for text, day in dates_by_text.items()},

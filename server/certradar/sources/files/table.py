@@ -1,12 +1,13 @@
 """A bulk file as a header followed by data rows."""
 
+import os
 import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
-from typing import TextIO
+from typing import NamedTuple, TextIO
 
 from certradar.sources.errors import ImportFileError
 from certradar.sources.files.delimited import read_delimited_rows
@@ -28,26 +29,44 @@ _LEADING_TEXT_LENGTH = 65_536
 _MARKUP_START = re.compile(r"\s*<(?:[!?]|html|head|meta|body|style|div|table)", re.IGNORECASE)
 
 
+class FileVersion(NamedTuple):
+    byte_count: int
+    modified_time_ns: int
+
+
 @dataclass(frozen=True)
 class Table:
     file_format: FileFormat
+    file_version: FileVersion
     rows: Iterator[RawRow | RejectedRow]
 
 
 @contextmanager
-def open_table(path: Path) -> Iterator[Table]:
-    """Open `path` for one pass over its rows."""
+def open_table(path: Path, expected_version: FileVersion | None = None) -> Iterator[Table]:
+    """Open `path` for one pass over its rows.
+
+    Raises `ImportFileError` after the pass if the file differs from `expected_version`, which
+    defaults to its version before the pass.
+    """
     try:
         with path.open(encoding=detect_encoding(path)) as file:
+            version = expected_version or _get_file_version(file)
             cell_rows = _read_cell_rows(file)
             header = _read_header(cell_rows)
-            yield Table(header.file_format, _read_data_rows(cell_rows, header))
+            yield Table(header.file_format, version, _read_data_rows(cell_rows, header))
+            if _get_file_version(file) != version:
+                raise ImportFileError("the file changed during the import")
     except OSError as error:
         raise ImportFileError(f"the file cannot be read: {error.strerror}") from error
     except UnicodeDecodeError as error:
         raise ImportFileError(
             f"the file is cut off or mixes encodings: {error.reason} in {error.encoding} text"
         ) from error
+
+
+def _get_file_version(file: TextIO) -> FileVersion:
+    status = os.fstat(file.fileno())
+    return FileVersion(status.st_size, status.st_mtime_ns)
 
 
 def _read_cell_rows(file: TextIO) -> _CellRows:

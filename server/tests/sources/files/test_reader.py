@@ -38,6 +38,16 @@ def test_file_can_be_iterated_twice(open_file):
     assert [record.cert_number for record in [*file, *file]] == ["XU109001-20011D"] * 2
 
 
+@pytest.mark.parametrize("new_row_count", [1, 3])
+def test_file_that_changed_after_it_was_opened_is_an_error(open_file, new_row_count):
+    file = open_file(f"{HEADER}\n{ROW}\n{ROW}\n".encode())
+
+    file.path.write_text("\n".join([HEADER, *[ROW] * new_row_count]), "utf-8")
+
+    with pytest.raises(ImportFileError, match="changed during the import"):
+        list(file.read_records([True, True]))
+
+
 def test_row_count_includes_rejected_rows_but_not_blank_ones(open_file):
     assert open_file(f"{HEADER}\n{ROW}\n\n,,,\n합계\n".encode()).row_count == 2
 
@@ -77,6 +87,14 @@ def test_encoding_sample_may_end_inside_a_character(open_file, encoding, blank_l
     [record] = open_file(text.encode(encoding))
 
     assert record.model_name == model_name
+
+
+@pytest.mark.parametrize("encoding", ["cp949", "utf-8"])
+def test_encoding_is_detected_after_a_long_ascii_prefix(open_file, encoding):
+    style_sheet = b"<style>" + b".xl65 {color: black}\n" * 4000 + b"</style>"
+    page = read_saved_bytes("rra_export.html", encoding)
+
+    assert list(open_file(style_sheet + page)) == list(open_file(page))
 
 
 @pytest.mark.parametrize(
