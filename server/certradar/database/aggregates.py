@@ -78,7 +78,9 @@ def _apply_staged_changes(session: Session, now: datetime) -> None:
     # The changes are counted in the stored periods, which then move with all other records.
     period_end_date = _get_period_end_date(session) or get_kst_date(now)
     _add_counts(session, StatShare, select_stat_share_deltas(period_end_date), computed_at=now)
-    refresh_stale_statistics(session, now)
+    # A transaction that began before midnight must not move the periods back.
+    if period_end_date <= get_kst_date(now):
+        refresh_stale_statistics(session, now)
     _add_counts(session, DailyStats, select_daily_deltas(), count_name="new_count")
     _update_running_totals(session)
     _add_counts(session, CompanyMonthly, select_company_monthly_deltas())

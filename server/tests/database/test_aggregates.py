@@ -8,7 +8,7 @@ import pytest
 from sqlalchemy import select
 
 from certradar.database.maintenance import AGGREGATE_MODELS, rebuild_records
-from certradar.database.models import Certification
+from certradar.database.models import Certification, RegisterSummary
 from certradar.domain.enums import Source
 from tests.builders import NOW, TODAY, build_record
 
@@ -68,3 +68,14 @@ def test_period_shares_equal_a_direct_count(session_factory, client):
     categories = client.get("/stats", params={"period": "3m"}).json()["categories"]
 
     assert {share["key"]: share["count"] for share in categories} == expected
+
+
+def test_writer_that_began_yesterday_does_not_move_the_periods_back(
+    session_factory, create_certification
+):
+    create_certification(now=NOW)
+
+    create_certification(now=NOW - timedelta(days=1))
+
+    with session_factory() as session:
+        assert session.scalar(select(RegisterSummary.period_end_date)) == TODAY
