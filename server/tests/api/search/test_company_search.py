@@ -57,6 +57,14 @@ def test_search_returns_the_three_largest_matching_companies(load_page, commit_r
     assert get_names(load_page("한빛")["companies"]) == ["한빛전자", "한빛조명", "한빛무역"]
 
 
+def test_company_outside_the_largest_is_found(load_page, commit_records, monkeypatch):
+    monkeypatch.setattr("certradar.database.search.companies.LARGEST_COMPANY_COUNT", 1)
+    names = ["한빛전자", "한빛전자", "한빛상사"]
+    commit_records([build_record(company_name=name) for name in names])
+
+    assert get_names(load_page("한빛")["companies"]) == ["한빛전자", "한빛상사"]
+
+
 def test_initials_match_companies_and_no_records(load_page, create_certification):
     create_certification(company_name="삼성전자(주)")
 

@@ -1,6 +1,6 @@
 """Each filter runs with and without text, since the two use different indexes."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 
 import pytest
 
@@ -84,6 +84,18 @@ def test_collected_after_finds_a_late_record_with_an_old_date(find_values, creat
     )
 
     assert find_values("id", q, collectedAfter=NOW.isoformat()) == [late.id]
+
+
+def test_collected_after_finds_a_record_from_the_first_hour_of_a_kst_month(
+    find_values, create_certification, q
+):
+    record = create_certification(
+        model_name="AB-1",
+        cert_date=date(2026, 11, 30),
+        now=datetime.fromisoformat("2026-11-30T15:30Z"),
+    )
+
+    assert find_values("id", q, collectedAfter="2026-11-30T15:00Z") == [record.id]
 
 
 @pytest.mark.parametrize("kind", [RunKind.IMPORT, RunKind.BACKFILL])

@@ -1,4 +1,4 @@
-"""Every scan must return what a full scan returns. Lower limits force those of a large register."""
+"""Every scan must return what a full scan returns. Overridden limits force each of them."""
 
 from datetime import datetime, timedelta
 from random import Random
@@ -40,7 +40,7 @@ shared_records = settings(
         pytest.param((finder, "MAX_UNPROBED_DAY_COUNT", 10_000), id="not probed"),
     ],
 )
-def _limit(request, monkeypatch):
+def _override_limit(request, monkeypatch):
     monkeypatch.setattr(*request.param)
 
 
