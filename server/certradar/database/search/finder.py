@@ -31,7 +31,7 @@ MAX_UNPROBED_DAY_COUNT = 366
 
 
 class RecordFinder:
-    """Serves one request, and remembers its probes."""
+    """Serves one request, and caches its probes."""
 
     def __init__(self, session: Session) -> None:
         self._session = session
@@ -49,6 +49,7 @@ class RecordFinder:
 
     def narrow_filters(self, condition: Condition, filters: SearchFilters) -> SearchFilters:
         """Add the ids of rare matches to `filters`, so that no subset of them is searched again."""
+        # `has_match` may already have probed `condition` without filters.
         probe = self._probes.get(Selection(condition))
         selection = Selection(condition, filters)
         if not isinstance(probe, RareMatches) and self._should_probe(selection):

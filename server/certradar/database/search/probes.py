@@ -47,7 +47,9 @@ def probe_matches(session: Session, selection: Selection, stored_range: DateRang
         ids = scan_token_index(session, selection, date_terms, MAX_RARE_MATCH_COUNT + 1)
         if len(ids) <= MAX_RARE_MATCH_COUNT:
             return RareMatches(tuple(ids))
-    return FrequentMatches(any(day.year == date_range.end.year for day in sample.values()))
+    # The last month is the only one that is sampled in its year.
+    sampled_years = {cert_date.year for cert_date in sample.values()}
+    return FrequentMatches(has_match_in_last_month=date_range.end.year in sampled_years)
 
 
 def estimate_newest_year(session: Session, selection: Selection, date_range: DateRange) -> int:

@@ -85,6 +85,8 @@ def scan_windows(
     """
     parameters = Parameters()
     # GIN tests its conditions in order. With the window first, it skips the other windows' rows.
+    # `unnest` yields the windows by position, so the outer ORDER BY adds no sort: each window keeps
+    # its own order, and the later windows are never read.
     statement = f"""
         SELECT id, cert_date
         FROM unnest({parameters.bind_value(windows)}::tsquery[])

@@ -31,7 +31,7 @@ def list_unigrams(text: str) -> list[str]:
 
 
 def build_tag(value: str) -> str:
-    """Return the token of a source, category, country, status, company, brand, month or year."""
+    """Return the token of a filter value, a brand key, a month or a year."""
     return f"-{value}"
 
 

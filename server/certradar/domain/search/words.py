@@ -80,7 +80,7 @@ def _expand_phrase(words: Sequence[str], vocabulary: Vocabulary) -> ExpandedWord
             as_typed = Abbreviation(text)
         return ExpandedWords(
             require_any(as_typed, *(expansion.condition for expansion in expansions)),
-            # A term that contains the text is no news to the user.
+            # A term that contains `text` repeats what the user typed.
             tuple(item.term for item in expansions if text not in normalize_text(item.term)),
         )
     if names := _split_compound(text, vocabulary):
