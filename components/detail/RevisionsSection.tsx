@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CollapsibleSection } from '@/components/ui/CollapsibleSection';
 import { DividedCard } from '@/components/ui/DividedCard';
 import { useMessages } from '@/contexts/LanguageContext';
-import type { CertificationDetail } from '@/integrations/api/generated';
+import type { CertificationDetail, Revision } from '@/integrations/api/generated';
 
 import { RevisionRow } from './RevisionRow';
 
@@ -11,19 +11,17 @@ const COLLAPSED_REVISION_COUNT = 5;
 
 export function RevisionsSection({ record }: { record: CertificationDetail }): ReactElement {
   const { detail } = useMessages();
+  const isCurrent = (revision: Revision): boolean => revision.id === record.id;
   return (
     <CollapsibleSection
       title={detail.revisions}
       items={record.revisions}
       collapsedCount={COLLAPSED_REVISION_COUNT}
+      isPinned={isCurrent}
       renderItems={(revisions) => (
         <DividedCard isInset>
           {revisions.map((revision) => (
-            <RevisionRow
-              key={revision.id}
-              revision={revision}
-              isCurrent={revision.id === record.id}
-            />
+            <RevisionRow key={revision.id} revision={revision} isCurrent={isCurrent(revision)} />
           ))}
         </DividedCard>
       )}

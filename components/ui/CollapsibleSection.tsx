@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useMessages } from '@/contexts/LanguageContext';
+import { selectCollapsedItems } from '@/domain/collapsedItems';
 
 import { SectionHeader } from './SectionHeader';
 
@@ -8,14 +9,17 @@ type Props<Item> = {
   title: string;
   items: Item[];
   collapsedCount: number;
+  /** Matches the one item that stays visible while the section is collapsed. */
+  isPinned?: (item: Item) => boolean;
   renderItems: (visibleItems: Item[]) => ReactElement;
 };
 
-/** Shows the first `collapsedCount` items until it is expanded, and nothing when there are none. */
+/** Shows `collapsedCount` items until it is expanded, and nothing when there are none. */
 export function CollapsibleSection<Item>({
   title,
   items,
   collapsedCount,
+  isPinned,
   renderItems,
 }: Props<Item>): ReactElement | null {
   const { common } = useMessages();
@@ -32,7 +36,7 @@ export function CollapsibleSection<Item>({
         title={title}
         action={items.length > collapsedCount ? toggleAction : undefined}
       />
-      {renderItems(isExpanded ? items : items.slice(0, collapsedCount))}
+      {renderItems(isExpanded ? items : selectCollapsedItems(items, collapsedCount, isPinned))}
     </>
   );
 }

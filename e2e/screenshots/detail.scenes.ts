@@ -10,7 +10,7 @@ import { defineScene } from './defineScene';
 import { PHONE, seedSavedItems, stubApiReply } from './savedFixtures';
 import { disconnectApi, failApi, stallApi } from '../support/api';
 
-const EXPIRED = { status: 'changed', statusReason: 'expired' };
+const EXPIRED = { status: 'changed', statusReason: 'expired', agencyStatus: '기간만료' };
 const RECALL = buildRecall({
   recallType: 'ordered',
   modelName: '말랑 점토 세트 12색',
@@ -37,6 +37,14 @@ const FIRST_REVISION = {
   changeReason: null,
   isRecalled: true,
 };
+const LATER_REVISIONS = [...'FEDCBA'].map((letter, index) => ({
+  ...TOY,
+  id: `revision-${letter}`,
+  certNumber: `CB063R9000-1001${letter}`,
+  certDate: `${2026 - index}-09-14`,
+  changeReason: index % 2 === 0 ? '파생등록' : null,
+  isRecalled: letter === 'D',
+}));
 
 const RECORDS = {
   'recalled-conforming': {
@@ -44,12 +52,13 @@ const RECORDS = {
     isRecalled: true,
     recalls: [{ ...RECALL, defect: null, remedy: null }],
   },
-  recalled: { ...TOY, ...EXPIRED, agencyStatus: '기간만료', isRecalled: true, recalls: [RECALL] },
+  recalled: { ...TOY, ...EXPIRED, isRecalled: true, recalls: [RECALL] },
   revisions: {
     ...TOY,
     otherRevisionRecalls: [RECALL],
     revisions: [{ ...TOY, changeReason: '파생등록' }, FIRST_REVISION],
   },
+  'oldest-revision': { ...FIRST_REVISION, revisions: [...LATER_REVISIONS, FIRST_REVISION] },
   related: { ...PHONE, relatedItems: [buildCertification({ modelName: PHONE.modelName })] },
   'missing-fields': {
     ...TOY,
@@ -69,6 +78,7 @@ const RECORDS = {
     modelName: 'Hanbit Smart Home Gateway Pro Max (HB-GW2027-KR01-WHITE)',
     companyName:
       'Shenzhen Sample Intelligent Technology Development Co., Ltd. Longgang Second Branch Factory',
+    manufacturer: 'SHENZHENSAMPLEINTELLIGENTTECHNOLOGYDEVELOPMENTCO.,LTD.',
     derivedModels: Array.from({ length: 54 }, (_, index) => `HB-GW${2000 + index}`),
   },
 };

@@ -41,6 +41,14 @@ it('marks the revision on screen and does not link it', async () => {
   expect(screen.queryByRole('button', { name: /1001B/ })).not.toBeOnTheScreen();
 });
 
+it('keeps the revision on screen in a collapsed list of later revisions', async () => {
+  const laterRevisions = [...'GFEDCB'].map((id) => ({ ...CURRENT, id }));
+
+  await renderDetail({ id: EARLIER.id, revisions: [...laterRevisions, EARLIER] });
+
+  expect(screen.getByText('This record')).toBeOnTheScreen();
+});
+
 it('stacks another revision, so that Back returns to this one', async () => {
   await renderDetail({ id: CURRENT.id, modelName: 'CLAY-2', revisions: [CURRENT, EARLIER] }, [
     buildCertificationDetail({ id: EARLIER.id, modelName: 'CLAY-1' }),
