@@ -1,24 +1,32 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openRecord } from '@/components/navigation/links';
-import { StatusBadge } from '@/components/records/StatusBadge';
-import { Badge } from '@/components/ui/Badge';
+import { RecordBadges } from '@/components/records/RecordBadges';
+import type { BadgeProps } from '@/components/ui/Badge';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
 import { joinPhrases } from '@/domain/phrases';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Revision } from '@/integrations/api/generated';
 
 type Props = { revision: Revision; isCurrent: boolean };
 
 export function RevisionRow({ revision, isCurrent }: Props): ReactElement {
-  const { common, detail } = useMessages();
+  const { detail } = useMessages();
   const { formatDate } = useFormatters();
+  // In a compact layout only some rows have room for their badges, so all rows put them below.
+  const isStacked = useIsCompactLayout();
+  const extraBadges = compact<BadgeProps>([
+    revision.statusReason === null && { label: detail.activeRevision, tone: 'success' },
+    isCurrent && { label: detail.currentRevision, tone: 'accent' },
+  ]);
   const content = (
     <>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isStacked && styles.stackedSummary]}>
         <Text variant="rowText" weight="bold" color="textStrong">
           {revision.certNumber}
         </Text>
@@ -26,15 +34,7 @@ export function RevisionRow({ revision, isCurrent }: Props): ReactElement {
           {joinPhrases([formatDate(revision.certDate), revision.changeReason])}
         </Text>
       </View>
-      <View style={styles.badges}>
-        {isCurrent && <Badge label={detail.currentRevision} tone="accent" />}
-        {revision.isRecalled && <Badge label={common.recalled} tone="danger" />}
-        {revision.statusReason ? (
-          <StatusBadge reason={revision.statusReason} />
-        ) : (
-          <Badge label={detail.activeRevision} tone="success" />
-        )}
-      </View>
+      <RecordBadges record={revision} extraBadges={extraBadges} />
     </>
   );
   return isCurrent ? (
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   summary: { maxWidth: '100%', gap: SPACING.xxs },
-  badges: { flexDirection: 'row', gap: SPACING.xs },
+  stackedSummary: { width: '100%' },
 });

@@ -1,10 +1,11 @@
+import compact from 'lodash/compact';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openCompany } from '@/components/navigation/links';
 import { getAccessibilityActionProps } from '@/components/ui/accessibilityActions';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/Badge';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
@@ -18,8 +19,8 @@ import type { TextRange } from '@/domain/textRanges';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { CertificationItem } from '@/integrations/api/generated';
 
+import { RecordBadges } from './RecordBadges';
 import { RecordCompanyLine } from './RecordCompanyLine';
-import { StatusBadge } from './StatusBadge';
 
 export type RecordRowOptions = {
   highlights?: Partial<Record<'modelName' | 'productName' | 'companyName', readonly TextRange[]>>;
@@ -83,10 +84,10 @@ export function RecordRow({
               ranges={record.modelName ? highlights?.modelName : highlights?.productName}
               style={styles.title}
             />
-            {record.isRecalled && <Badge label={common.recalled} tone="danger" />}
-            {record.statusReason && <StatusBadge reason={record.statusReason} />}
-            {badge && <Badge {...badge} />}
-            {isNew && <Badge label={common.new} isFilled />}
+            <RecordBadges
+              record={record}
+              extraBadges={compact([badge, isNew && { label: common.new, isFilled: true }])}
+            />
           </View>
           <Text variant="caption" style={styles.date}>
             {formatRelativeDate(record.certDate)}

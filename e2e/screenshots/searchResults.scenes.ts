@@ -24,6 +24,17 @@ const MATCHING_SEARCHES = {
     filters: { source: 'RRA' },
     reply: { items: [KETTLE], exactMatchCount: 1 },
   },
+  statuses: {
+    query: '주전자',
+    reply: {
+      items: [
+        { modelName: 'KT-17', status: 'changed', statusReason: 'expired' },
+        { modelName: 'KT-1700W', status: 'cancelled', statusReason: 'revoked' },
+        { modelName: 'KT-1700WH-KR01', status: 'changed', statusReason: 'unknown' },
+        { modelName: 'KT-18' },
+      ].map((record) => ({ ...KETTLE, ...record, id: record.modelName, isRecalled: true })),
+    },
+  },
   'matched-fields': {
     query: 'nova',
     reply: {
