@@ -37,7 +37,7 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       style={[
-        // Lets a word that is wider than its row break, such as an unspaced manufacturer's name.
+        // The default on phones. Without it, a browser clips a word that is wider than its row.
         { minWidth: 0 },
         { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight], color: colors[color] },
         align && { textAlign: align },

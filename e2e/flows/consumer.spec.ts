@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { publishAtAgencies } from '@/e2e/support/api';
+import { editApiReply, fetchFromApi, publishAtAgencies } from '@/e2e/support/api';
 
 import { getRecordRow, getRows, getText, pressButton, submitSearch } from './actions';
 import { publishNewRecord } from './records';
@@ -38,4 +38,15 @@ test('is warned that a certified product was recalled', async ({ page }) => {
   await getRecordRow(page, record).getByText('Recalled').click();
 
   await expect(getText(page, 'This product was recalled')).toBeVisible();
+});
+
+test('reads the whole of a long manufacturer name that has no spaces', async ({ page }) => {
+  const manufacturer = 'SHENZHENSAMPLEINTELLIGENTTECHNOLOGYDEVELOPMENT';
+  const [{ id }] = (await fetchFromApi('/home')).latestItems;
+  await editApiReply(page, '/certifications/', (record) => ({ ...record, manufacturer }));
+
+  await page.goto(`/certifications/${id}`);
+
+  const { x, width } = await getText(page, manufacturer).boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
 });
