@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { SOURCE_SITE_URLS, SOURCE_TONES, SOURCES } from '@/constants/sources';
 import { SPACING } from '@/constants/spacing';
 import { useFormatters, useMessages } from '@/contexts/LanguageContext';
-import { joinPhrases } from '@/domain/phrases';
+import { joinLines } from '@/domain/phrases';
 import { useHome } from '@/hooks/useHome';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { Source, SourceSummary } from '@/integrations/api/generated';
@@ -46,7 +46,7 @@ function SourceRow({ source, summary }: { source: Source; summary?: SourceSummar
   const openUrl = useOpenUrl();
   const dates =
     summary &&
-    joinPhrases([
+    joinLines([
       summary.firstCertDate && about.sources.since(formatDate(summary.firstCertDate)),
       summary.lastUpdatedAt && about.sources.updatedAt(formatMonthDayTime(summary.lastUpdatedAt)),
     ]);

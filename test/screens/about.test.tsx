@@ -46,7 +46,7 @@ describe('information', () => {
 
     await renderApp({ apiClient, initialUrl: '/about' });
 
-    expect(await screen.findByText('Since Jan 3, 2011 · Updated Jan 8 16:10')).toBeOnTheScreen();
+    expect(await screen.findByText('Since Jan 3, 2011\nUpdated Jan 8 16:10')).toBeOnTheScreen();
   });
 
   it("opens an agency's site", async () => {
