@@ -35,10 +35,10 @@ export function TimeChartSkeleton(): ReactElement {
 }
 
 export function DonutSkeleton(): ReactElement {
-  const { donutDiameter } = CHART_SIZES;
+  const { largeDonutDiameter } = CHART_SIZES;
   return (
     <Card style={styles.donut}>
-      <SkeletonBlock width={donutDiameter} height={donutDiameter} radius={RADII.round} />
+      <SkeletonBlock width={largeDonutDiameter} height={largeDonutDiameter} radius={RADII.round} />
       <View style={styles.legend}>
         <SkeletonBlock />
         <SkeletonBlock width="80%" />
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   sectionTitle: { paddingTop: SPACING.sectionGap + SPACING.xs, paddingBottom: SPACING.md },
   timeChart: { gap: SPACING.md },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
-  donut: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
-  legend: { flex: 1, gap: SPACING.xl },
+  donut: { alignItems: 'center', gap: SPACING.xl },
+  legend: { alignSelf: 'stretch', gap: SPACING.xl },
 });
