@@ -16,9 +16,12 @@ from certradar.domain.records import SourceRecall, StoreCounts
 def store_recalls(session: Session, recalls: Sequence[SourceRecall]) -> StoreCounts:
     """Upsert `recalls`. Of a recall that both routes report, only the API's copy is kept."""
     acquire_record_lock(session)
-    stored_rows = {row.id: row for row in session.scalars(select(Recall))}
+    # The ids are computed again, because those of a file depend on the normalization rules.
+    stored_rows = {
+        build_recall_id(_build_source_recall(row)): row for row in session.scalars(select(Recall))
+    }
     incoming_recalls = {build_recall_id(recall): recall for recall in recalls}
-    stored_recalls = {row.id: _build_source_recall(row) for row in stored_rows.values()}
+    stored_recalls = {key: _build_source_recall(row) for key, row in stored_rows.items()}
     superseded_ids = find_superseded_recall_ids((stored_recalls | incoming_recalls).values())
     for recall_id in superseded_ids & stored_rows.keys():
         session.delete(stored_rows[recall_id])

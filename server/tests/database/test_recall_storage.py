@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from certradar.database.models import Recall
 from certradar.domain.records import StoreCounts
@@ -45,3 +45,15 @@ def test_corrected_recall_number_replaces_the_stored_one(create_recall, session_
     create_recall(recall_uid="7", cert_numbers=("CB063R9000-1002",))
 
     assert load_recalls(session_factory)[0].cert_numbers == ("CB063R9000-1002",)
+
+
+def test_file_recall_stored_under_other_normalization_rules_is_not_duplicated(
+    create_recall, session_factory
+):
+    create_recall(recall_uid=None, model_name="Kid’s")
+    with session_factory.begin() as session:
+        session.execute(update(Recall).values(id="earlier-id"))
+
+    counts = create_recall(recall_uid=None, model_name="Kid’s")
+
+    assert (counts.inserted, counts.updated) == (0, 1)
